@@ -1,0 +1,3 @@
+export interface WidgetSnapshot {
+  version: 1;
+}
