@@ -1,0 +1,46 @@
+import type { PlanPrompt } from '../../src/device/PlanModel';
+
+interface PromptTask {
+  id: string;
+  priority: string;
+  effort: string;
+  due?: string | null;
+}
+
+interface PromptInput {
+  today: string;
+  effortBudget: number;
+  /** Ranked best first. */
+  tasks: PromptTask[];
+  moods: { score: number }[];
+}
+
+const EFFORT_POINTS: Record<string, number> = { small: 1, medium: 2, large: 3 };
+const MAX_ITEM_COUNT = 6;
+
+function buildReason(task: PromptTask, input: PromptInput): string {
+  const dueDate = task.due?.slice(0, 10);
+  const today = input.today.slice(0, 10);
+  const hasLowMood = input.moods.some((mood) => mood.score <= 2);
+  if (dueDate && dueDate < today) return 'Overdue, so it is worth clearing early.';
+  if (dueDate === today) return task.effort === 'small' ? 'Due today, and quick.' : 'Due today.';
+  if (task.priority === 'high') return 'High priority, best done while you are fresh.';
+  if (task.effort === 'small') {
+    return hasLowMood ? 'An easy win after a harder day.' : 'A quick win between bigger tasks.';
+  }
+  return dueDate ? 'Due soon, so a start today helps.' : 'Fits the energy you have left.';
+}
+
+/** Takes the tasks of `prompt` in order, skipping those that exceed its effort budget. */
+export function buildPlanResponse(prompt: PlanPrompt): string {
+  const input = JSON.parse(prompt.input) as PromptInput;
+  const items = [];
+  let remainingEffort = input.effortBudget;
+  for (const task of input.tasks) {
+    const effort = EFFORT_POINTS[task.effort] ?? 1;
+    if (effort > remainingEffort || items.length === MAX_ITEM_COUNT) continue;
+    remainingEffort -= effort;
+    items.push({ taskId: task.id, reason: buildReason(task, input) });
+  }
+  return JSON.stringify({ items });
+}

@@ -1,0 +1,19 @@
+import type { Unsubscribe } from '../../src/device/Unsubscribe';
+
+export interface Emitter<Event = void> {
+  emit(event: Event): void;
+  subscribe(listener: (event: Event) => void): Unsubscribe;
+  getListenerCount(): number;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    getListenerCount: () => listeners.size,
+  };
+}
