@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LinkedEntries(_props: { targetId: string }): ReactNode {
+  return null;
+}

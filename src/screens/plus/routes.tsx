@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
+export type PlusRoutes = {
+  Paywall: undefined;
+};
+
+export const plusScreens = <Stack.Group>{null}</Stack.Group>;

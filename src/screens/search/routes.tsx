@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
+export type SearchRoutes = {
+  Search: undefined;
+};
+
+export const searchScreens = <Stack.Group>{null}</Stack.Group>;

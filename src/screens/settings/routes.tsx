@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export const settingsScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,9 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface ImportService {
+  isPending?: never;
+}
+
+export function createImportService(_context: ServiceContext): ImportService {
+  return {};
+}

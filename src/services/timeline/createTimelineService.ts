@@ -1,0 +1,9 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface TimelineService {
+  isPending?: never;
+}
+
+export function createTimelineService(_context: ServiceContext): TimelineService {
+  return {};
+}
