@@ -1,0 +1,171 @@
+import { sum, times } from 'lodash-es';
+import type { CheckIn } from '../../src/models/checkIn';
+import type { JournalEntry } from '../../src/models/journalEntry';
+import { roundToMood, type Mood } from '../../src/models/mood';
+import type { Draft } from '../../src/models/record';
+import { PRIORITIES, type Task } from '../../src/models/task';
+import { addDays, DAY_MS, type LocalMoment } from '../../src/models/time';
+import {
+  FEELINGS_BY_MOOD,
+  INFLUENCE_PROBABILITIES,
+  NOTES_BY_MOOD,
+  RECENT_MOODS,
+} from './content/checkInContent';
+import { ENTRY_SENTENCES, ENTRY_TITLES } from './content/journalContent';
+import { TASK_NOTES, TASK_TEMPLATES } from './content/taskTemplates';
+import type { Random } from './createRandom';
+import {
+  buildCheckIn,
+  buildCompletion,
+  buildEntry,
+  buildPlan,
+  buildTask,
+  getMoment,
+} from './sampleBuilders';
+import { mergeSampleData, type SampleContext, type SampleData } from './SampleData';
+
+export interface HistoryCounts {
+  dayCount: number;
+  completedTaskCount: number;
+  openTaskCount: number;
+  checkInCount: number;
+  entryCount: number;
+}
+
+interface Day {
+  dayOffset: number;
+  mood: Mood;
+}
+
+/** Today and yesterday are hand-written. */
+const LATEST_DAY_OFFSET = -2;
+const MAX_PLAN_ITEM_COUNT = 6;
+const MAX_PARAGRAPH_COUNT = 30;
+const TASK_WEIGHTS_BY_MOOD: Record<Mood, number> = { 1: 2, 2: 4, 3: 6, 4: 8, 5: 9 };
+
+/** Splits `total` into integers that are proportional to `weights` and sum to `total`. */
+function apportionTotal(total: number, weights: number[]): number[] {
+  const share = total / sum(weights);
+  let cumulativeWeight = 0;
+  return weights.map((weight) => {
+    const previousTotal = Math.round(cumulativeWeight * share);
+    cumulativeWeight += weight;
+    return Math.round(cumulativeWeight * share) - previousTotal;
+  });
+}
+
+/** Before the hand-written month, mood is a random walk that reverts to its mean. */
+function generateDays(random: Random, dayCount: number): Day[] {
+  let deviation = 0;
+  return times(dayCount).flatMap((index) => {
+    deviation = 0.6 * deviation + 2.8 * (random.nextFraction() - 0.5);
+    const mood = index < RECENT_MOODS.length ? RECENT_MOODS[index] : roundToMood(3.5 + deviation);
+    return mood ? [{ dayOffset: LATEST_DAY_OFFSET - index, mood }] : [];
+  });
+}
+
+function pickMoment(context: SampleContext, day: Day, earliestHour: number): LocalMoment {
+  return getMoment(context, day.dayOffset, context.random.nextInteger(earliestHour * 60, 22 * 60));
+}
+
+function generateTaskDetails(random: Random): Partial<Task> {
+  return {
+    priority: random.nextBoolean(0.35) ? random.pickItem(PRIORITIES) : 'none',
+    notes: random.nextBoolean(0.2) ? random.pickItem(TASK_NOTES) : '',
+  };
+}
+
+function generateCompletedTasks(context: SampleContext, day: Day, count: number): Draft<Task>[] {
+  const { random } = context;
+  return random.pickItems(TASK_TEMPLATES, count).map((template, index) => {
+    const moment = pickMoment(context, day, 8);
+    return buildTask(`${moment.localDate}/${index}`, {
+      ...template,
+      ...generateTaskDetails(random),
+      ...buildCompletion(moment),
+      dueDate: random.nextBoolean(0.5) ? moment.localDate : null,
+      createdAt: moment.at - random.nextInteger(1, 10) * DAY_MS,
+    });
+  });
+}
+
+function generateOpenTasks({ now, today, random }: SampleContext, count: number): Draft<Task>[] {
+  return random.pickItems(TASK_TEMPLATES, count).map((template, index) =>
+    buildTask(`open/${index}`, {
+      ...template,
+      ...generateTaskDetails(random),
+      dueDate: random.nextBoolean(0.6) ? addDays(today, random.nextInteger(-10, 120)) : null,
+      createdAt: now - random.nextInteger(11, 400) * DAY_MS,
+    }),
+  );
+}
+
+function generateCheckIn(context: SampleContext, day: Day, index: number): Draft<CheckIn> {
+  const { random } = context;
+  const moment = pickMoment(context, day, 7);
+  const mood = index < 2 ? day.mood : roundToMood(day.mood + random.nextInteger(-1, 1));
+  return buildCheckIn(`${moment.localDate}/${index}`, moment, {
+    mood,
+    feelings: random.pickItems(FEELINGS_BY_MOOD[mood], random.nextInteger(1, 2)),
+    influences: Object.entries(INFLUENCE_PROBABILITIES)
+      .filter(([, probabilities]) => random.nextBoolean(probabilities[mood]))
+      .map(([influence]) => influence),
+    note: random.nextBoolean(0.25) ? random.pickItem(NOTES_BY_MOOD[mood]) : '',
+  });
+}
+
+/** Most entries are a few paragraphs, and a few are essays. */
+function generateBody(random: Random): string {
+  const paragraphCount = 1 + Math.floor(MAX_PARAGRAPH_COUNT * random.nextFraction() ** 3);
+  return times(
+    paragraphCount,
+    () => `<p>${random.pickItems(ENTRY_SENTENCES, random.nextInteger(2, 6)).join(' ')}</p>`,
+  ).join('');
+}
+
+function generateEntry(
+  context: SampleContext,
+  day: Day,
+  index: number,
+  { tasks, checkIns }: Pick<SampleData, 'tasks' | 'checkIns'>,
+): Draft<JournalEntry> {
+  const { random } = context;
+  const moment = pickMoment(context, day, 19);
+  const pickLinks = (records: { id: string }[]): string[] =>
+    records.length > 0 && random.nextBoolean(0.3) ? [random.pickItem(records).id] : [];
+  return buildEntry(`${moment.localDate}/${index}`, moment, {
+    title: random.pickItem(ENTRY_TITLES),
+    body: generateBody(random),
+    linkedTaskIds: pickLinks(tasks),
+    linkedCheckInIds: pickLinks(checkIns),
+  });
+}
+
+/** Generates exactly `counts`. A day's records are keyed `<date>/<index>`. */
+export function generateHistory(context: SampleContext, counts: HistoryCounts): SampleData {
+  const days = generateDays(context.random, counts.dayCount);
+  const equalWeights = days.map(() => 1);
+  const taskWeights = days.map((day) => TASK_WEIGHTS_BY_MOOD[day.mood]);
+  const taskCounts = apportionTotal(counts.completedTaskCount, taskWeights);
+  const checkInCounts = apportionTotal(counts.checkInCount, equalWeights);
+  const entryCounts = apportionTotal(counts.entryCount, equalWeights);
+
+  const dailyData = days.map((day, dayIndex) => {
+    const tasks = generateCompletedTasks(context, day, taskCounts[dayIndex] ?? 0);
+    const checkIns = times(checkInCounts[dayIndex] ?? 0, (index) =>
+      generateCheckIn(context, day, index),
+    );
+    const journalEntries = times(entryCounts[dayIndex] ?? 0, (index) =>
+      generateEntry(context, day, index, { tasks, checkIns }),
+    );
+    const plan = buildPlan(
+      getMoment(context, day.dayOffset, 7 * 60),
+      tasks.slice(0, MAX_PLAN_ITEM_COUNT),
+    );
+    return { tasks, checkIns, journalEntries, ...plan };
+  });
+  return mergeSampleData([
+    ...dailyData,
+    { tasks: generateOpenTasks(context, counts.openTaskCount) },
+  ]);
+}
