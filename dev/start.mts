@@ -7,14 +7,14 @@ console.log(`Preview  ${PREVIEW_URL}  (second device: ${PREVIEW_URL}/?device=b)`
 console.log(`Metro    http://localhost:${metroPort}  (npm run ios, npm run android)`);
 console.log('Ctrl-C stops everything.\n');
 
-// The sync server exits with 0 when a prerequisite is missing, and the app keeps running.
+// When one command exits the others keep running: the app works without the sync server.
 const { result } = concurrently(
   [
     { name: 'preview', command: 'vite --config dev/preview/vite.config.mts' },
     { name: 'metro', command: `react-native start --no-interactive --port ${metroPort}` },
     { name: 'server', command: 'tsx dev/server/start.ts' },
   ],
-  { prefix: 'name', prefixColors: 'auto', padPrefix: true, killOthersOn: ['failure'] },
+  { prefix: 'name', prefixColors: 'auto', padPrefix: true },
 );
 
 try {

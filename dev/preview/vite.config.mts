@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
 import { defineConfig } from 'vite';
-import packageManifest from '../../package.json' with { type: 'json' };
 import { createPrefixProxy } from './createPrefixProxy.mts';
 import { createWorkletsPlugin } from './createWorkletsPlugin.mts';
 import { PREVIEW_HOST, PREVIEW_PORT } from './previewAddress.mts';
@@ -12,13 +11,17 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 const define = { global: 'globalThis', __DEV__: 'true' };
 
+const { SYNC_SERVER_URL, HTTP_ADDRESS = '127.0.0.1:8080', INBOX_HTTP_PORT = '8025' } = process.env;
+const syncServerUrl = SYNC_SERVER_URL ?? `http://${HTTP_ADDRESS}`;
+const inboxUrl = `http://127.0.0.1:${INBOX_HTTP_PORT}`;
+
 const serverOptions = {
   host: PREVIEW_HOST,
   port: PREVIEW_PORT,
   strictPort: true,
   proxy: {
-    ...createPrefixProxy('/api', process.env.SYNC_SERVER_URL ?? 'http://127.0.0.1:8080'),
-    ...createPrefixProxy('/inbox', process.env.DEV_INBOX_URL ?? 'http://127.0.0.1:8025'),
+    ...createPrefixProxy('/api', syncServerUrl),
+    ...createPrefixProxy('/inbox', inboxUrl),
   },
 };
 
@@ -27,7 +30,7 @@ export default defineConfig({
   cacheDir: resolve(buildDirectory, 'cache/vite'),
   clearScreen: false,
   plugins: [createWorkletsPlugin()],
-  define: { ...define, 'import.meta.env.APP_VERSION': JSON.stringify(packageManifest.version) },
+  define,
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: {
     // A dependency that is discovered after the start reloads the page, so each start scans anew.
