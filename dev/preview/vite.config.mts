@@ -54,6 +54,7 @@ export default defineConfig({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes },
+    // Libraries carry 'use client' directives, which mean nothing here.
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false, pluginTimings: false } },
   },
 });
