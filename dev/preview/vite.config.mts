@@ -55,6 +55,9 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     // Libraries carry 'use client' directives, which mean nothing here.
-    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false, pluginTimings: false } },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
   },
 });
