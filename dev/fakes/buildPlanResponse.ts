@@ -1,9 +1,10 @@
 import type { PlanPrompt } from '../../src/device/PlanModel';
+import { EFFORT_POINTS, type Effort, type Priority } from '../../src/models/task';
 
 interface PromptTask {
   id: string;
-  priority: string;
-  effort: string;
+  priority: Priority;
+  effort: Effort;
   due?: string | null;
 }
 
@@ -15,7 +16,6 @@ interface PromptInput {
   moods: { score: number }[];
 }
 
-const EFFORT_POINTS: Record<string, number> = { small: 1, medium: 2, large: 3 };
 const MAX_ITEM_COUNT = 6;
 
 function buildReason(task: PromptTask, input: PromptInput): string {
@@ -37,7 +37,7 @@ export function buildPlanResponse(prompt: PlanPrompt): string {
   const items = [];
   let remainingEffort = input.effortBudget;
   for (const task of input.tasks) {
-    const effort = EFFORT_POINTS[task.effort] ?? 1;
+    const effort = EFFORT_POINTS[task.effort];
     if (effort > remainingEffort || items.length === MAX_ITEM_COUNT) continue;
     remainingEffort -= effort;
     items.push({ taskId: task.id, reason: buildReason(task, input) });
