@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+
+const BAR_HEIGHTS = [7, 10, 13];
+const filledCountByEffort = { small: 1, medium: 2, large: 3 };
+
+/** Decorative. The row's label names the effort, from `common:effortLabels`. */
+export function EffortBars({ effort }: { effort: keyof typeof filledCountByEffort }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.bars}>
+      {BAR_HEIGHTS.map((height, index) => (
+        <View
+          key={height}
+          style={[styles.bar, { height }, index < filledCountByEffort[effort] && styles.filled]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  bar: { width: 4, borderRadius: 2, backgroundColor: colors.border },
+  filled: { backgroundColor: colors.textMuted },
+}));
