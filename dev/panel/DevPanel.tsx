@@ -29,7 +29,7 @@ export function DevPanel({ device, services }: DevPanelProps): ReactElement {
     <aside className="dev-panel" aria-label="Dev panel">
       <header>
         <h2>Dev panel</h2>
-        <p>Drives the fake device. Reload the page to restart the app.</p>
+        <p>Drives the fake device. A reload restarts the app.</p>
       </header>
       <SampleDataSection services={services} />
       <ClockSection device={device} />
