@@ -1,3 +1,19 @@
+/* The panel is outside the phone frame's document, which is the one that loads the app's fonts. */
+@font-face {
+  font-family: DevPanelText;
+  src: url('../../src/assets/fonts/SchibstedGrotesk-Regular.ttf');
+}
+
+@font-face {
+  font-family: DevPanelStrong;
+  src: url('../../src/assets/fonts/SchibstedGrotesk-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: DevPanelHeading;
+  src: url('../../src/assets/fonts/BricolageGrotesque-Bold.ttf');
+}
+
 .dev-panel {
   --surface: #fff;
   --control: #f4efe9;
@@ -17,7 +33,7 @@
   background: var(--surface);
   color: var(--text);
   font:
-    13px/18px SchibstedGrotesk-Regular,
+    13px/18px DevPanelText,
     system-ui,
     sans-serif;
   scrollbar-width: thin;
@@ -44,7 +60,7 @@
 .dev-panel h2 {
   margin: 0;
   font:
-    20px/26px BricolageGrotesque-Bold,
+    20px/26px DevPanelHeading,
     system-ui,
     sans-serif;
 }
@@ -86,7 +102,7 @@
 }
 
 .dev-panel strong {
-  font-family: SchibstedGrotesk-SemiBold, system-ui, sans-serif;
+  font-family: DevPanelStrong, system-ui, sans-serif;
   font-weight: normal;
   overflow-wrap: anywhere;
 }

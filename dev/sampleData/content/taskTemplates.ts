@@ -3,7 +3,7 @@ import type { Effort } from '../../../src/models/task';
 export const CATEGORY_COLORS = {
   Work: '#4C7FC0',
   Home: '#2F9E6B',
-  Health: '#9B6BC8',
+  Health: '#9A68C8',
   Money: '#E0A32E',
 };
 
