@@ -24,6 +24,7 @@ export const tasks = sqliteTable(
     recurrence: text('recurrence', { mode: 'json' }).$type<Recurrence>(),
     seriesId: text('series_id'),
     createdAt: integer('created_at').notNull(),
+    sortKey: text('sort_key').notNull(),
     checklist: text('checklist', { mode: 'json' }).$type<ChecklistItem[]>().notNull(),
     searchText: text('search_text').notNull(),
     notes: text('notes').notNull(),
@@ -31,11 +32,14 @@ export const tasks = sqliteTable(
   (table) => [
     ...createSyncedIndexes('tasks', table),
     index('tasks_open_by_due')
-      .on(table.dueDate, table.dueAt, table.id)
+      .on(table.dueDate, table.dueAt, table.sortKey)
       .where(sql`deleted_at is null and status = 'open'`),
     index('tasks_open_by_reminder')
       .on(table.remindAt)
       .where(sql`deleted_at is null and status = 'open' and remind_at is not null`),
+    index('tasks_open_repeating')
+      .on(table.id)
+      .where(sql`deleted_at is null and status = 'open' and recurrence is not null`),
     index('tasks_by_completion')
       .on(table.completedDate, table.completedAt, table.id, table.effort)
       .where(sql`deleted_at is null and status = 'done'`),

@@ -1,6 +1,7 @@
 import { categorySchema, EMPTY_CATEGORY, type Category } from '../../models/category';
 import { toSearchText } from '../../models/searchText';
 import { EMPTY_TASK, taskSchema, type Task } from '../../models/task';
+import { getTaskSortKey } from '../../models/taskList';
 import type { RecordTable } from '../RecordTable';
 import { categories, tasks } from '../schema/tasks';
 
@@ -18,7 +19,10 @@ export const taskTable: RecordTable<Task> = {
   table: tasks,
   schema: taskSchema,
   emptyContent: EMPTY_TASK,
-  deriveColumns: ({ title, notes, checklist }) => ({
-    searchText: toSearchText([title, notes, ...checklist.map((item) => item.title)].join('\n')),
+  deriveColumns: (task) => ({
+    sortKey: getTaskSortKey(task),
+    searchText: toSearchText(
+      [task.title, task.notes, ...task.checklist.map((item) => item.title)].join('\n'),
+    ),
   }),
 };

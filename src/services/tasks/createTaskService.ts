@@ -1,10 +1,120 @@
+import { listCategories } from '../../db/repositories/categoryRepository';
+import { deleteRecords, findRecord, undeleteRecords } from '../../db/repositories/recordRepository';
+import type { TaskCriteria } from '../../db/repositories/taskConditions';
+import {
+  countOpenTasksBySection,
+  listOpenTaskIds,
+  listTaskPage,
+} from '../../db/repositories/taskRepository';
+import { taskTable } from '../../db/tables/taskTables';
 import type { Unsubscribe } from '../../device/Unsubscribe';
+import { findCategoryById, groupCategories } from '../../models/category';
+import type { Page } from '../../models/page';
+import type { Task } from '../../models/task';
+import {
+  UNCATEGORISED,
+  type OpenTaskSection,
+  type TaskCursor,
+  type TaskFilter,
+} from '../../models/taskList';
+import type { CalendarDate } from '../../models/time';
 import type { ServiceContext } from '../ServiceContext';
+import { startZoneRebase } from './startZoneRebase';
+import {
+  completeTasks,
+  createTask,
+  reopenTasks,
+  rescheduleTasks,
+  restoreSchedules,
+  skipOccurrence,
+  undoSkip,
+  updateTask,
+  type NewTask,
+  type SchedulesById,
+  type SkipResult,
+  type TaskChanges,
+} from './taskWrites';
 
+/** Completing, reopening, deleting and rescheduling ignore an id that they do not apply to. */
 export interface TaskService {
   start(): Unsubscribe;
+  /** Returns null for an absent or deleted task. */
+  getTask(id: string): Promise<Task | null>;
+  listTasks(filter: TaskFilter, cursor: TaskCursor | null): Promise<Page<Task, TaskCursor>>;
+  listOpenTaskIds(filter: TaskFilter): Promise<string[]>;
+  countOpenTasks(filter: TaskFilter): Promise<Partial<Record<OpenTaskSection, number>>>;
+  /** Throws a ZodError or a PastReminderError for invalid `fields`. */
+  createTask(fields: NewTask): Promise<Task>;
+  /** Applies `changes` to the current row. Throws as `createTask` does, or a TaskNotFoundError. */
+  updateTask(id: string, changes: TaskChanges): Promise<Task>;
+  /** Returns the next occurrence, when it created one. */
+  completeTask(id: string): Promise<Task | null>;
+  completeTasks(ids: readonly string[]): Promise<void>;
+  reopenTask(id: string): Promise<void>;
+  reopenTasks(ids: readonly string[]): Promise<void>;
+  deleteTask(id: string): Promise<void>;
+  deleteTasks(ids: readonly string[]): Promise<void>;
+  undeleteTask(id: string): Promise<void>;
+  undeleteTasks(ids: readonly string[]): Promise<void>;
+  skipOccurrence(id: string): Promise<SkipResult>;
+  undoSkip(skipped: Task): Promise<void>;
+  /** Returns the previous schedules, for `restoreSchedules`. */
+  rescheduleTasks(ids: readonly string[], date: CalendarDate | null): Promise<SchedulesById>;
+  restoreSchedules(schedules: SchedulesById): Promise<void>;
 }
 
-export function createTaskService(_context: ServiceContext): TaskService {
-  return { start: () => () => undefined };
+export function createTaskService(context: ServiceContext): TaskService {
+  const { database } = context;
+  const { clock } = context.device;
+
+  async function resolveFilter({ categoryId, ...filter }: TaskFilter): Promise<TaskCriteria> {
+    const criteria = { ...filter, now: clock.getTime(), zone: clock };
+    if (categoryId === undefined) {
+      return criteria;
+    }
+    if (categoryId === UNCATEGORISED) {
+      return { ...criteria, categoryIds: null };
+    }
+    const groups = groupCategories(await listCategories(database));
+    return { ...criteria, categoryIds: findCategoryById(groups, categoryId)?.memberIds ?? [] };
+  }
+
+  const service: TaskService = {
+    start: () => startZoneRebase(context),
+    getTask: (id) => findRecord(database, taskTable, id),
+    listTasks: async (filter, cursor) =>
+      listTaskPage(database, await resolveFilter(filter), cursor),
+    listOpenTaskIds: async (filter) => listOpenTaskIds(database, await resolveFilter(filter)),
+    countOpenTasks: async (filter) =>
+      countOpenTasksBySection(database, await resolveFilter(filter)),
+    createTask: (fields) =>
+      database.runTransaction((transaction) => createTask(transaction, fields, clock)),
+    updateTask: (id, changes) =>
+      database.runTransaction((transaction) => updateTask(transaction, id, changes, clock)),
+    async completeTask(id) {
+      const [next] = await database.runTransaction((transaction) =>
+        completeTasks(transaction, [id], clock),
+      );
+      return next ?? null;
+    },
+    async completeTasks(ids) {
+      await database.runTransaction((transaction) => completeTasks(transaction, ids, clock));
+    },
+    reopenTask: (id) => service.reopenTasks([id]),
+    reopenTasks: (ids) => database.runTransaction((transaction) => reopenTasks(transaction, ids)),
+    deleteTask: (id) => service.deleteTasks([id]),
+    deleteTasks: (ids) =>
+      database.runTransaction((transaction) => deleteRecords(transaction, taskTable, ids)),
+    undeleteTask: (id) => service.undeleteTasks([id]),
+    undeleteTasks: (ids) =>
+      database.runTransaction((transaction) => undeleteRecords(transaction, taskTable, ids)),
+    skipOccurrence: (id) =>
+      database.runTransaction((transaction) => skipOccurrence(transaction, id, clock)),
+    undoSkip: (skipped) => database.runTransaction((transaction) => undoSkip(transaction, skipped)),
+    rescheduleTasks: (ids, date) =>
+      database.runTransaction((transaction) => rescheduleTasks(transaction, ids, date, clock)),
+    restoreSchedules: (schedules) =>
+      database.runTransaction((transaction) => restoreSchedules(transaction, schedules)),
+  };
+  return service;
 }

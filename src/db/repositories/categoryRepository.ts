@@ -1,0 +1,18 @@
+import { count, isNull } from 'drizzle-orm';
+import type { Category } from '../../models/category';
+import type { Reader } from '../createDatabase';
+import { categories, isOpenTask, tasks } from '../schema/tasks';
+
+export function listCategories(reader: Reader): Promise<Category[]> {
+  return reader.orm.select().from(categories).where(isNull(categories.deletedAt));
+}
+
+export function countOpenTasksByCategory(
+  reader: Reader,
+): Promise<{ categoryId: string | null; taskCount: number }[]> {
+  return reader.orm
+    .select({ categoryId: tasks.categoryId, taskCount: count() })
+    .from(tasks)
+    .where(isOpenTask)
+    .groupBy(tasks.categoryId);
+}

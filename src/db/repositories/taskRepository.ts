@@ -1,0 +1,156 @@
+import { and, desc, gt, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { sortBy } from 'lodash-es';
+import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
+import { getDueDate, type Task } from '../../models/task';
+import {
+  getDeadline,
+  getTaskSortKey,
+  type OpenTaskSection,
+  type TaskCursor,
+} from '../../models/taskList';
+import { addDays, getStartOfDay, toLocalDate, type TimeZone } from '../../models/time';
+import type { Reader } from '../createDatabase';
+import type { Stored } from '../RecordTable';
+import { isDoneTask, isOpenTask, tasks } from '../schema/tasks';
+import { hasNoDueDate, isDueBefore, matchesCriteria, type TaskCriteria } from './taskConditions';
+
+const ROW_LIMIT = PAGE_SIZE + 1;
+
+/** Returns the index ranges of the date-only and the timed tasks that follow `cursor`. */
+function getDueRanges(cursor: TaskCursor | null, zone: TimeZone): (SQL | undefined)[] {
+  const isTimed = and(isNull(tasks.dueDate), isNotNull(tasks.dueAt));
+  if (cursor === null) {
+    return [isNotNull(tasks.dueDate), isTimed];
+  }
+  const date = getDueDate(cursor, zone);
+  if (date === null) {
+    return [];
+  }
+  const hasLaterSortKey = gt(tasks.sortKey, getTaskSortKey(cursor));
+  if (cursor.dueAt === null) {
+    return [
+      and(gte(tasks.dueDate, date), or(gt(tasks.dueDate, date), hasLaterSortKey)),
+      and(isNull(tasks.dueDate), gte(tasks.dueAt, getStartOfDay(addDays(date, 1), zone))),
+    ];
+  }
+  return [
+    gte(tasks.dueDate, date),
+    and(
+      isNull(tasks.dueDate),
+      gte(tasks.dueAt, cursor.dueAt),
+      or(gt(tasks.dueAt, cursor.dueAt), hasLaterSortKey),
+    ),
+  ];
+}
+
+/**
+ * The order of a date-only task among timed ones depends on the time zone, so no index holds it.
+ * Each kind is read in index order, and the results are merged by deadline.
+ */
+async function listOpenTasks(
+  reader: Reader,
+  criteria: TaskCriteria,
+  cursor: TaskCursor | null,
+): Promise<Task[]> {
+  const { zone } = criteria;
+  function readRange(range: SQL | undefined, rowLimit: number): Promise<Task[]> {
+    return reader.orm
+      .select()
+      .from(tasks)
+      .where(and(isOpenTask, range, matchesCriteria(criteria)))
+      .orderBy(tasks.dueDate, tasks.dueAt, tasks.sortKey)
+      .limit(rowLimit);
+  }
+  const ranges = await Promise.all(
+    getDueRanges(cursor, zone).map((range) => readRange(range, ROW_LIMIT)),
+  );
+  const datedTasks = sortBy(ranges.flat(), [
+    (task) => getDeadline(task, zone),
+    // The cursor's ranges put a day's timed tasks first, also at its last millisecond.
+    (task) => task.dueAt === null,
+  ]);
+  if (datedTasks.length >= ROW_LIMIT) {
+    return datedTasks;
+  }
+  const isCursorUndated = cursor !== null && getDueDate(cursor, zone) === null;
+  const undatedRange = and(
+    hasNoDueDate,
+    isCursorUndated ? gt(tasks.sortKey, getTaskSortKey(cursor)) : undefined,
+  );
+  return [...datedTasks, ...(await readRange(undatedRange, ROW_LIMIT - datedTasks.length))];
+}
+
+function listDoneTasks(
+  reader: Reader,
+  criteria: TaskCriteria,
+  cursor: TaskCursor | null,
+): Promise<Task[]> {
+  const range =
+    cursor?.status === 'done'
+      ? sql`(${tasks.completedDate}, ${tasks.completedAt}, ${tasks.id}) < (${cursor.completedDate}, ${cursor.completedAt}, ${cursor.id})`
+      : undefined;
+  return reader.orm
+    .select()
+    .from(tasks)
+    .where(and(isDoneTask, range, matchesCriteria(criteria)))
+    .orderBy(desc(tasks.completedDate), desc(tasks.completedAt), desc(tasks.id))
+    .limit(ROW_LIMIT);
+}
+
+/** Lists open tasks by deadline, then open tasks without a date, then done tasks, newest first. */
+export async function listTaskPage(
+  reader: Reader,
+  criteria: TaskCriteria,
+  cursor: TaskCursor | null,
+): Promise<Page<Task, TaskCursor>> {
+  const { status = 'open' } = criteria;
+  const includesOpen = status !== 'done' && cursor?.status !== 'done';
+  const openTasks = includesOpen ? await listOpenTasks(reader, criteria, cursor) : [];
+  const includesDone = status !== 'open' && openTasks.length < ROW_LIMIT;
+  const doneTasks = includesDone ? await listDoneTasks(reader, criteria, cursor) : [];
+  return buildPage([...openTasks, ...doneTasks], (task) => task);
+}
+
+export async function countOpenTasksBySection(
+  reader: Reader,
+  criteria: TaskCriteria,
+): Promise<Partial<Record<OpenTaskSection, number>>> {
+  const { now, zone } = criteria;
+  const today = toLocalDate(now, zone);
+  const tomorrow = addDays(today, 1);
+  const rows = await reader.orm
+    .select({
+      section: sql<OpenTaskSection>`case
+        when ${hasNoDueDate} then 'noDate'
+        when ${isDueBefore(today, now)} then 'overdue'
+        when ${isDueBefore(tomorrow, getStartOfDay(tomorrow, zone))} then 'today'
+        else 'upcoming' end`.as('section'),
+      taskCount: sql<number>`count(*)`,
+    })
+    .from(tasks)
+    .where(and(isOpenTask, matchesCriteria(criteria)))
+    .groupBy(sql`section`);
+  return Object.fromEntries(rows.map((row) => [row.section, row.taskCount]));
+}
+
+export async function listOpenTaskIds(reader: Reader, criteria: TaskCriteria): Promise<string[]> {
+  const rows = await reader.orm
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(isOpenTask, matchesCriteria(criteria)));
+  return rows.map((row) => row.id);
+}
+
+/** Lists the open repeating tasks that have a due time or a reminder. */
+export function listTimedRepeatingTasks(reader: Reader): Promise<Stored<Task>[]> {
+  return reader.orm
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        isOpenTask,
+        isNotNull(tasks.recurrence),
+        sql`coalesce(${tasks.dueAt}, ${tasks.remindAt}) is not null`,
+      ),
+    );
+}
