@@ -132,6 +132,7 @@ CREATE TABLE `tasks` (
 	`recurrence` text,
 	`series_id` text,
 	`created_at` integer NOT NULL,
+	`sort_key` text NOT NULL,
 	`checklist` text NOT NULL,
 	`search_text` text NOT NULL,
 	`notes` text NOT NULL
@@ -139,6 +140,7 @@ CREATE TABLE `tasks` (
 --> statement-breakpoint
 CREATE INDEX `tasks_by_revision` ON `tasks` (`local_revision`);--> statement-breakpoint
 CREATE INDEX `tasks_in_trash` ON `tasks` (`trashed_at`) WHERE trashed_at is not null;--> statement-breakpoint
-CREATE INDEX `tasks_open_by_due` ON `tasks` (`due_date`,`due_at`,`id`) WHERE deleted_at is null and status = 'open';--> statement-breakpoint
+CREATE INDEX `tasks_open_by_due` ON `tasks` (`due_date`,`due_at`,`sort_key`) WHERE deleted_at is null and status = 'open';--> statement-breakpoint
 CREATE INDEX `tasks_open_by_reminder` ON `tasks` (`remind_at`) WHERE deleted_at is null and status = 'open' and remind_at is not null;--> statement-breakpoint
+CREATE INDEX `tasks_open_repeating` ON `tasks` (`id`) WHERE deleted_at is null and status = 'open' and recurrence is not null;--> statement-breakpoint
 CREATE INDEX `tasks_by_completion` ON `tasks` (`completed_date`,`completed_at`,`id`,`effort`) WHERE deleted_at is null and status = 'done';

@@ -25,11 +25,12 @@ export const migrations: string[][] = [
     "CREATE TABLE `categories` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`name` text NOT NULL,\n\t`color` text NOT NULL,\n\t`sort_order` integer NOT NULL\n);",
     "CREATE INDEX `categories_by_revision` ON `categories` (`local_revision`);",
     "CREATE INDEX `categories_in_trash` ON `categories` (`trashed_at`) WHERE trashed_at is not null;",
-    "CREATE TABLE `tasks` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`title` text NOT NULL,\n\t`category_id` text,\n\t`priority` text NOT NULL,\n\t`effort` text NOT NULL,\n\t`due_date` text,\n\t`due_at` integer,\n\t`remind_at` integer,\n\t`due_utc_offset` integer,\n\t`remind_utc_offset` integer,\n\t`status` text NOT NULL,\n\t`completed_at` integer,\n\t`completed_utc_offset` integer,\n\t`completed_date` text,\n\t`recurrence` text,\n\t`series_id` text,\n\t`created_at` integer NOT NULL,\n\t`checklist` text NOT NULL,\n\t`search_text` text NOT NULL,\n\t`notes` text NOT NULL\n);",
+    "CREATE TABLE `tasks` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`title` text NOT NULL,\n\t`category_id` text,\n\t`priority` text NOT NULL,\n\t`effort` text NOT NULL,\n\t`due_date` text,\n\t`due_at` integer,\n\t`remind_at` integer,\n\t`due_utc_offset` integer,\n\t`remind_utc_offset` integer,\n\t`status` text NOT NULL,\n\t`completed_at` integer,\n\t`completed_utc_offset` integer,\n\t`completed_date` text,\n\t`recurrence` text,\n\t`series_id` text,\n\t`created_at` integer NOT NULL,\n\t`sort_key` text NOT NULL,\n\t`checklist` text NOT NULL,\n\t`search_text` text NOT NULL,\n\t`notes` text NOT NULL\n);",
     "CREATE INDEX `tasks_by_revision` ON `tasks` (`local_revision`);",
     "CREATE INDEX `tasks_in_trash` ON `tasks` (`trashed_at`) WHERE trashed_at is not null;",
-    "CREATE INDEX `tasks_open_by_due` ON `tasks` (`due_date`,`due_at`,`id`) WHERE deleted_at is null and status = 'open';",
+    "CREATE INDEX `tasks_open_by_due` ON `tasks` (`due_date`,`due_at`,`sort_key`) WHERE deleted_at is null and status = 'open';",
     "CREATE INDEX `tasks_open_by_reminder` ON `tasks` (`remind_at`) WHERE deleted_at is null and status = 'open' and remind_at is not null;",
+    "CREATE INDEX `tasks_open_repeating` ON `tasks` (`id`) WHERE deleted_at is null and status = 'open' and recurrence is not null;",
     "CREATE INDEX `tasks_by_completion` ON `tasks` (`completed_date`,`completed_at`,`id`,`effort`) WHERE deleted_at is null and status = 'done';"
   ]
 ];
