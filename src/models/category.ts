@@ -51,14 +51,12 @@ export function groupCategories(categories: readonly Category[]): CategoryGroup[
   // The prefix keeps numeric names in insertion order among the object's keys.
   const groups = groupBy(sorted, (category) => `name:${getCategoryKey(category.name)}`);
   return Object.values(groups).flatMap((members) =>
-    members
-      .slice(0, 1)
-      .map(({ id, name, color }) => ({
-        id,
-        name,
-        color,
-        memberIds: members.map((member) => member.id),
-      })),
+    members.slice(0, 1).map(({ id, name, color }) => ({
+      id,
+      name,
+      color,
+      memberIds: members.map((member) => member.id),
+    })),
   );
 }
 

@@ -11,7 +11,7 @@ export interface StartupService {
   store: ReadonlyStore<{ status: StartupStatus }>;
   /** Resolves when the latest attempt has succeeded or failed. */
   waitUntilSettled(): Promise<void>;
-  retry(): void;
+  retry: () => void;
   /** Stops the background services. */
   stop(): void;
 }
