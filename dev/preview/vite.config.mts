@@ -57,7 +57,7 @@ export default defineConfig({
     // Libraries carry 'use client' directives, which mean nothing here.
     rolldownOptions: {
       moduleTypes,
-      checks: { moduleLevelDirective: false, bundlerTimings: false },
+      checks: { moduleLevelDirective: false },
     },
   },
 });
