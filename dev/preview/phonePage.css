@@ -41,3 +41,8 @@ div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone has no Tab key and no page search, which would both reach the content under a lock. */
+[data-testid='lock-gate-content'][aria-hidden='true'] {
+  visibility: hidden;
+}

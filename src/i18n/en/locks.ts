@@ -11,13 +11,10 @@ export const locks = {
   },
   unlock: 'Unlock',
   failed: 'Unlock failed',
-  retry: 'Retry',
-  goBack: 'Go back',
   lockOff: {
     title: 'The lock is off',
     message:
       'This phone no longer has a passcode, so Evenlark can’t lock. Set a passcode, then turn the lock on again in Settings.',
-    continue: 'Continue',
   },
   settings: {
     label: 'Locks',
