@@ -90,6 +90,20 @@ CREATE TABLE `plans` (
 CREATE INDEX `plans_by_revision` ON `plans` (`local_revision`);--> statement-breakpoint
 CREATE INDEX `plans_in_trash` ON `plans` (`trashed_at`) WHERE trashed_at is not null;--> statement-breakpoint
 CREATE INDEX `plans_by_date` ON `plans` (`date`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `reminder_links` (
+	`task_id` text PRIMARY KEY NOT NULL,
+	`link_id` text,
+	`task_updated_at` integer,
+	`is_completed` integer NOT NULL,
+	`content_hash` text
+);
+--> statement-breakpoint
+CREATE TABLE `reminder_snoozes` (
+	`task_id` text PRIMARY KEY NOT NULL,
+	`remind_at` integer NOT NULL,
+	`fire_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `revision_counter` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`revision` integer NOT NULL

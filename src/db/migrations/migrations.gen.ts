@@ -21,6 +21,8 @@ export const migrations: string[][] = [
     "CREATE INDEX `plans_by_revision` ON `plans` (`local_revision`);",
     "CREATE INDEX `plans_in_trash` ON `plans` (`trashed_at`) WHERE trashed_at is not null;",
     "CREATE INDEX `plans_by_date` ON `plans` (`date`) WHERE deleted_at is null;",
+    "CREATE TABLE `reminder_links` (\n\t`task_id` text PRIMARY KEY NOT NULL,\n\t`link_id` text,\n\t`task_updated_at` integer,\n\t`is_completed` integer NOT NULL,\n\t`content_hash` text\n);",
+    "CREATE TABLE `reminder_snoozes` (\n\t`task_id` text PRIMARY KEY NOT NULL,\n\t`remind_at` integer NOT NULL,\n\t`fire_at` integer NOT NULL\n);",
     "CREATE TABLE `revision_counter` (\n\t`id` integer PRIMARY KEY NOT NULL,\n\t`revision` integer NOT NULL\n);",
     "CREATE TABLE `categories` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`name` text NOT NULL,\n\t`color` text NOT NULL,\n\t`sort_order` integer NOT NULL\n);",
     "CREATE INDEX `categories_by_revision` ON `categories` (`local_revision`);",
