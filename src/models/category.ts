@@ -19,26 +19,27 @@ export function getCategoryKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
 }
 
-export const CATEGORY_COLORS = {
-  blue: '#4C7FC0',
-  green: '#2F9E6B',
-  yellow: '#E0A32E',
-  purple: '#9A68C9',
-  orange: '#DE7B3C',
-  red: '#C8465A',
-  teal: '#2A9DA8',
-  pink: '#D9679F',
-  brown: '#9A7353',
-  grey: '#8A847C',
-} as const;
+/** A category stores its hex value, so each one suits both themes. Names key `common:colors`. */
+export const CATEGORY_COLORS = [
+  { name: 'blue', hex: '#4C7FC0' },
+  { name: 'green', hex: '#2F9E6B' },
+  { name: 'gold', hex: '#E0A32E' },
+  { name: 'purple', hex: '#9A68C8' },
+  { name: 'coral', hex: '#EE7B64' },
+  { name: 'teal', hex: '#2A9DA5' },
+  { name: 'pink', hex: '#D9669F' },
+  { name: 'red', hex: '#C8465A' },
+  { name: 'olive', hex: '#8A9A3B' },
+  { name: 'grey', hex: '#8A837B' },
+] as const;
 
 /** Returns the palette's first colour among those that `categories` use least. */
 export function getNextCategoryColor(categories: readonly Pick<Category, 'color'>[]): string {
   const [color] = sortBy(
-    Object.values(CATEGORY_COLORS),
+    CATEGORY_COLORS.map(({ hex }) => hex),
     (candidate) => categories.filter((category) => category.color === candidate).length,
   );
-  return color ?? CATEGORY_COLORS.blue;
+  return color ?? CATEGORY_COLORS[0].hex;
 }
 
 /** The categories that share a name, which sync can produce. `id` is the first of `memberIds`. */

@@ -4,6 +4,7 @@ import { getDueDate, type Task } from './task';
 import {
   addDays,
   countDaysBetween,
+  getStartOfWeek,
   MINUTE_MS,
   toInstant,
   toLocalDate,
@@ -177,4 +178,9 @@ export function listReminderInstants(
     }
   }
   return instants.slice(0, maxCount);
+}
+
+/** "Next week" is the coming Monday. */
+export function getNextWeekStart(today: CalendarDate): CalendarDate {
+  return addDays(getStartOfWeek(today, 1), 7);
 }

@@ -29,6 +29,7 @@ import {
   skipOccurrence,
   undoSkip,
   updateTask,
+  type Completion,
   type NewTask,
   type SchedulesById,
   type SkipResult,
@@ -48,8 +49,9 @@ export interface TaskService {
   /** Applies `changes` to the current row. Throws as `createTask` does, or a TaskNotFoundError. */
   updateTask(id: string, changes: TaskChanges): Promise<Task>;
   /** Returns the next occurrence, when it created one. */
-  completeTask(id: string): Promise<Task | null>;
-  completeTasks(ids: readonly string[]): Promise<void>;
+  completeTask(id: string, completion?: Completion): Promise<Task | null>;
+  /** Returns the ids of the tasks that were open. */
+  completeTasks(ids: readonly string[]): Promise<string[]>;
   reopenTask(id: string): Promise<void>;
   reopenTasks(ids: readonly string[]): Promise<void>;
   deleteTask(id: string): Promise<void>;
@@ -91,14 +93,17 @@ export function createTaskService(context: ServiceContext): TaskService {
       database.runTransaction((transaction) => createTask(transaction, fields, clock)),
     updateTask: (id, changes) =>
       database.runTransaction((transaction) => updateTask(transaction, id, changes, clock)),
-    async completeTask(id) {
-      const [next] = await database.runTransaction((transaction) =>
-        completeTasks(transaction, [id], clock),
+    async completeTask(id, completion) {
+      const { nextOccurrences } = await database.runTransaction((transaction) =>
+        completeTasks(transaction, [id], clock, completion),
       );
-      return next ?? null;
+      return nextOccurrences[0] ?? null;
     },
     async completeTasks(ids) {
-      await database.runTransaction((transaction) => completeTasks(transaction, ids, clock));
+      const { completed } = await database.runTransaction((transaction) =>
+        completeTasks(transaction, ids, clock),
+      );
+      return completed.map((task) => task.id);
     },
     reopenTask: (id) => service.reopenTasks([id]),
     reopenTasks: (ids) => database.runTransaction((transaction) => reopenTasks(transaction, ids)),

@@ -99,27 +99,28 @@ export async function updateTask(
   return isEmpty(changes) ? task : saveEdit(transaction, task, changes, zone);
 }
 
+export type Completion = Pick<Task, 'completedAt' | 'completedUtcOffset' | 'completedDate'>;
+
+/** `completion` defaults to now. Undoing a reopening passes the original one. */
 export async function completeTasks(
   transaction: Transaction,
   ids: readonly string[],
   zone: TimeZone,
-): Promise<Task[]> {
+  completion?: Completion,
+): Promise<{ completed: Task[]; nextOccurrences: Task[] }> {
   const { at, utcOffset, localDate } = toLocalMoment(transaction.now, zone);
+  const doneState = {
+    status: 'done' as const,
+    completedAt: completion?.completedAt ?? at,
+    completedUtcOffset: completion?.completedUtcOffset ?? utcOffset,
+    completedDate: completion?.completedDate ?? localDate,
+  };
   const tasks = await findRecords(transaction, taskTable, ids);
   const drafts = tasks
     .filter((task) => task.status === 'open')
-    .map((task) => ({
-      ...task,
-      status: 'done' as const,
-      completedAt: at,
-      completedUtcOffset: utcOffset,
-      completedDate: localDate,
-    }));
-  return createNextOccurrences(
-    transaction,
-    await saveRecords(transaction, taskTable, drafts),
-    zone,
-  );
+    .map((task) => ({ ...task, ...doneState }));
+  const completed = await saveRecords(transaction, taskTable, drafts);
+  return { completed, nextOccurrences: await createNextOccurrences(transaction, completed, zone) };
 }
 
 export async function reopenTasks(transaction: Transaction, ids: readonly string[]): Promise<void> {

@@ -1,0 +1,94 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Repeat from 'lucide-react-native/icons/repeat';
+import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import { EffortBars } from '../artwork/EffortBars';
+import { ColorDot } from '../ColorDot';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { PriorityFlag } from './PriorityFlag';
+import type { TaskSummary } from './useTaskSummary';
+
+const DETAIL_ICON_SIZE = 13;
+
+/** Everything in a task's row after its checkbox. The parent lays it out horizontally. */
+export function TaskRowContent({ summary }: { summary: TaskSummary }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('tasks');
+  const { task, category, reason, dateLabel, isOverdue, doneStepCount } = summary;
+  const isDone = task.status === 'done';
+
+  return (
+    <>
+      <View style={styles.texts}>
+        <Text
+          variant="bodyMedium"
+          tone={isDone ? 'muted' : 'default'}
+          numberOfLines={2}
+          style={isDone && styles.doneTitle}
+        >
+          {task.title}
+        </Text>
+        <View style={styles.details}>
+          {category && (
+            <View style={styles.detail}>
+              <ColorDot color={category.color} />
+              <Text variant="secondary" tone="muted" numberOfLines={1} style={styles.detailText}>
+                {category.name}
+              </Text>
+              {dateLabel !== null && (
+                <Text variant="secondary" tone="muted">
+                  ·
+                </Text>
+              )}
+            </View>
+          )}
+          {dateLabel !== null && (
+            <Text
+              variant={isOverdue ? 'secondaryStrong' : 'secondary'}
+              tone={isOverdue ? 'danger' : 'muted'}
+              style={styles.detailText}
+            >
+              {dateLabel}
+            </Text>
+          )}
+          {task.recurrence !== null && <Icon icon={Repeat} size={DETAIL_ICON_SIZE} tone="muted" />}
+          {task.remindAt !== null && !isDone && (
+            <Icon icon={Bell} size={DETAIL_ICON_SIZE} tone="muted" />
+          )}
+          {task.notes !== '' && <Icon icon={TextAlignStart} size={DETAIL_ICON_SIZE} tone="muted" />}
+          {task.checklist.length > 0 && (
+            <View style={styles.detail}>
+              <Icon icon={ListChecks} size={DETAIL_ICON_SIZE} tone="muted" />
+              <Text variant="secondary" tone="muted">
+                {t('row.checklistProgress', {
+                  doneCount: doneStepCount,
+                  count: task.checklist.length,
+                })}
+              </Text>
+            </View>
+          )}
+        </View>
+        {reason ? (
+          <Text variant="secondary" tone="muted">
+            {reason}
+          </Text>
+        ) : null}
+      </View>
+      {!isDone && <PriorityFlag priority={task.priority} />}
+      <EffortBars effort={task.effort} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  texts: { flex: 1 },
+  doneTitle: { textDecorationLine: 'line-through' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  detailText: { flexShrink: 1 },
+}));
