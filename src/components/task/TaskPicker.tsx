@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { useExclusiveAction } from '../../hooks/useAction';
 import { useCategories } from '../../hooks/useCategories';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useServices } from '../../hooks/useServices';
@@ -46,6 +46,7 @@ export function TaskPicker({
   const screenStyles = useScreenStyles();
   const { t } = useTranslation(['tasks', 'common']);
   const { tasks } = useServices();
+  const { runAction } = useExclusiveAction();
   const categories = useCategories();
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState([...initialSelectedIds]);
@@ -65,12 +66,12 @@ export function TaskPicker({
     [],
   );
 
-  const creation = useAction(async () => {
+  async function createTask(): Promise<void> {
     const task = await tasks.createTask({ title });
     setCreatedTasks((previousTasks) => [task, ...previousTasks]);
     toggleSelection(task);
     setSearchText('');
-  });
+  }
 
   // A task that was created here stays on top, because its own position may be pages away.
   function listVisibleTasks(loadedTasks: Task[]): Task[] {
@@ -105,7 +106,7 @@ export function TaskPicker({
               title={t('picker.create', { title })}
               titleLineCount={2}
               trailing={null}
-              onPress={creation.run}
+              onPress={() => runAction(createTask)}
             />
           </RowGroup>
         )}

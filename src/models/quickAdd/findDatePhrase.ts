@@ -1,9 +1,9 @@
 import { en, type ParsedResult } from 'chrono-node';
-import { findLast } from 'lodash-es';
+import { findLast, range } from 'lodash-es';
 import { calendarDateSchema } from '../record';
 import { getNextWeekStart } from '../taskSchedule';
-import { MINUTE_MS, toLocalWallTime, toUtcMidnight, type CalendarDate } from '../time';
-import type { PhraseContext, TextRange } from './PhraseContext';
+import { addDays, MINUTE_MS, toLocalWallTime, toUtcMidnight, type CalendarDate } from '../time';
+import { getMatchRange, type PhraseContext, type TextRange } from './PhraseContext';
 
 /** A date, a time or both. They may be apart, as in "Tomorrow call bank at 3pm". */
 export interface DatePhrase {
@@ -25,10 +25,16 @@ export const DAY_PART_MINUTES: Record<string, number> = {
 const NON_DATE_PATTERN =
   /^(?:now$|for\b|(?:the\s+)?week(?:end|day)$|(?:this\s+)?(?:week|month|year)$|(?:the\s+)?(?:last|past)\b|yesterday)|\bago$/i;
 const DURATION_PATTERN =
-  /^(?:an?|the|half|\d+(?:\.\d+)?)\s*(?:an?\s+)?(?:[smhdwy]|sec|min|hr|hour|day|week|month|year)[a-z]*$/i;
-/** Also ordinary words, so they count only after a preposition or at the end of the text. */
+  /^(?:an?|the|half|\d+(?:\.\d+)?)\s*(?:an?\s+)?(?:[smhdwy]|(?:sec|second|min|minute|hr|hour|day|week|month|year)s?)$/i;
+/** Also ordinary words, so they count only at the end of the text. */
 const AMBIGUOUS_WEEKDAY_PATTERN = /^(?:sun|sat|wed)$/i;
-const PREPOSITION_PATTERN = /\b(?:due\s+(?:on\s+|by\s+)?|(?:on|by|at|from|starting)\s+)$/i;
+/** A quantity when a noun follows, as in "1/2 kg" and "look at 5 flats". */
+const BARE_NUMBER_PATTERN = /^(?:at\s+\d\d?|\d\/\d)$/i;
+const NOUN_PATTERN = /^\s+(?!(?:with|to|in|at|on|for|about|and)\b)[a-z]/i;
+const DAY_OF_MONTH_PATTERN =
+  /\b(?:on|by)\s+the\s+(\d\d?)(?:st|nd|rd|th)(?=[\s\0]*$|\s+(?:at\s+)?\d)/i;
+const MAX_DAYS_TO_DAY_OF_MONTH = 62;
+const PREPOSITION_PATTERN = /\b(?:due\s+(?:on\s+|by\s+)?|(?:on|by|at|for|from|starting)\s+)$/i;
 const UNSUPPORTED_REPEAT_PATTERN = /\b(?:every|ev)!?\s+(?:\S+\s+)?$/i;
 const LAST_IMPLIED_PM_HOUR = 6;
 
@@ -49,7 +55,24 @@ function isDatePhrase({ index, text: phrase }: ParsedResult, text: string): bool
   if (AMBIGUOUS_WEEKDAY_PATTERN.test(phrase)) {
     return /^[\s\0]*$/.test(after) && !/\bthe\s+$/i.test(before);
   }
-  return true;
+  return !(BARE_NUMBER_PATTERN.test(phrase) && NOUN_PATTERN.test(after));
+}
+
+/** Returns the first date from `today` that is day `dayOfMonth` of its month. */
+export function findNextDayOfMonth(
+  dayOfMonth: number,
+  today: CalendarDate,
+): CalendarDate | undefined {
+  return range(MAX_DAYS_TO_DAY_OF_MONTH)
+    .map((dayCount) => addDays(today, dayCount))
+    .find((date) => Number(date.slice(8)) === dayOfMonth);
+}
+
+/** Chrono does not read a day without its month. */
+function readDayOfMonth(text: string, today: CalendarDate): DateMatch[] {
+  const match = DAY_OF_MONTH_PATTERN.exec(text);
+  const date = match && findNextDayOfMonth(Number(match[1]), today);
+  return match && date ? [{ ...getMatchRange(match), date, minuteOfDay: null }] : [];
 }
 
 function readMinuteOfDay({ start, text }: ParsedResult): number | null {
@@ -114,12 +137,15 @@ export function findDatePhrase(
   const matches = (isDayFirst ? en.GB : en.casual)
     .parse(text, reference, { forwardDate: direction === 'forward' })
     .filter((result) => isDatePhrase(result, text))
-    .flatMap((result) => readMatch(result, text, wallTime.date));
+    .flatMap((result) => readMatch(result, text, wallTime.date))
+    .concat(readDayOfMonth(text, wallTime.date));
 
   // Titles tend to end with their date: "Move Monday lunch tomorrow".
   const dateMatch = findLast(matches, (match) => match.date !== null);
   const timeMatch =
-    dateMatch?.minuteOfDay != null ? undefined : findLast(matches, (match) => match.date === null);
+    typeof dateMatch?.minuteOfDay === 'number'
+      ? undefined
+      : findLast(matches, (match) => match.date === null);
   const usedMatches = matches.filter((match) => match === dateMatch || match === timeMatch);
   if (usedMatches.length === 0) {
     return null;

@@ -1,12 +1,12 @@
-import { range, uniq } from 'lodash-es';
+import { uniq } from 'lodash-es';
 import {
   MAX_RECURRENCE_INTERVAL,
   WORKDAYS,
   type Frequency,
   type RecurrencePattern,
 } from '../recurrence';
-import { addDays, type CalendarDate, type Weekday } from '../time';
-import { DAY_PART_MINUTES } from './findDatePhrase';
+import type { CalendarDate, Weekday } from '../time';
+import { DAY_PART_MINUTES, findNextDayOfMonth } from './findDatePhrase';
 import { getMatchRange, type TextRange } from './PhraseContext';
 
 export interface RepeatPhrase extends TextRange {
@@ -58,7 +58,6 @@ const WEEKDAY_LIST = `(${WEEKDAY}(?:(?:\\s*[,&/]\\s*(?:and\\s+)?|\\s+and\\s+|\\s
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b';
 const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
-const MAX_DAYS_TO_DAY_OF_MONTH = 62;
 
 function readInterval(word = 'one'): number {
   return word === 'other' ? 2 : NUMBER_WORDS.indexOf(word) + 1 || Number(word);
@@ -72,27 +71,26 @@ function readWeekdays(list = ''): Weekday[] {
 }
 
 function readMonthly(dayOfMonth: number, today: CalendarDate): RepeatDetails | null {
-  const startDate = range(MAX_DAYS_TO_DAY_OF_MONTH)
-    .map((dayCount) => addDays(today, dayCount))
-    .find((date) => Number(date.slice(8)) === dayOfMonth);
+  const startDate = findNextDayOfMonth(dayOfMonth, today);
   return startDate === undefined ? null : { frequency: 'monthly', startDate };
+}
+
+function readAfterCompletion(match: RegExpExecArray): RepeatDetails {
+  return {
+    frequency: 'afterCompletion',
+    interval: readInterval(match[1]) * (match[2] === 'week' ? 7 : 1),
+  };
 }
 
 /** The first syntax that matches wins, so the more specific ones come first. */
 const SYNTAXES: RepeatSyntax[] = [
   {
     source: `\\b(?:every\\s+)?(?:(${INTERVAL})\\s+)?(day|week)s?\\s+after\\s+(?:completion|completing|done)\\b`,
-    read: (match) => ({
-      frequency: 'afterCompletion',
-      interval: readInterval(match[1]) * (match[2] === 'week' ? 7 : 1),
-    }),
+    read: readAfterCompletion,
   },
   {
     source: `\\b(?:every|ev)!\\s*(?:(${INTERVAL})\\s+)?(day|week)s?\\b`,
-    read: (match) => ({
-      frequency: 'afterCompletion',
-      interval: readInterval(match[1]) * (match[2] === 'week' ? 7 : 1),
-    }),
+    read: readAfterCompletion,
   },
   {
     source: `${EVERY}(?:week|work)\\s?days?\\b`,
