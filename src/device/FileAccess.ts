@@ -21,6 +21,6 @@ export interface FileAccess {
   pickFile(): Promise<PickedFile | null>;
   /** Decodes UTF-8 natively; a JavaScript decoder takes about 5 s per 10 MB on Hermes. */
   decodeText(bytes: Uint8Array): Promise<string>;
-  /** Opens the share sheet with a temporary copy of `file`, and deletes the copy afterwards. */
+  /** Opens the share sheet (iOS) or the save dialog (Android), and leaves no temporary copy. */
   shareFile(file: OutgoingFile): Promise<'shared' | 'cancelled'>;
 }
