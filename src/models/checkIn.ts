@@ -29,6 +29,18 @@ export const checkInSchema = syncedRecordSchema.extend({
 
 export type CheckIn = z.infer<typeof checkInSchema>;
 
+/** The fields that the user edits. */
+export const checkInFieldsSchema = checkInSchema.pick({
+  mood: true,
+  feelings: true,
+  influences: true,
+  note: true,
+  at: true,
+  utcOffset: true,
+});
+
+export type CheckInFields = z.infer<typeof checkInFieldsSchema>;
+
 export const EMPTY_CHECK_IN: Content<CheckIn> = {
   mood: 3,
   feelings: [],

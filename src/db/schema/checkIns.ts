@@ -24,3 +24,5 @@ export const checkIns = sqliteTable(
       .where(sql`deleted_at is null`),
   ],
 );
+
+export const isLiveCheckIn = sql`${checkIns.deletedAt} is null`;

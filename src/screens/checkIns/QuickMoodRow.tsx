@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { MoodFace } from '../../components/artwork/MoodFace';
+import { Card } from '../../components/Card';
+import { Pressable } from '../../components/Pressable';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/useToast';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoodNames } from '../../hooks/useMoodNames';
+import { useServices } from '../../hooks/useServices';
+import { MOODS, type Mood } from '../../models/mood';
+import { createStyles } from '../../theme/createStyles';
+
+/** One tap on a face saves a check-in. */
+export function QuickMoodRow({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation(['checkIns', 'common']);
+  const moodNames = useMoodNames();
+  const navigation = useAppNavigation();
+  const { checkIns, device } = useServices();
+  const { showToast } = useToast();
+  const runAction = useAction();
+
+  async function logMood(mood: Mood): Promise<void> {
+    const { id } = await checkIns.logMood(mood);
+    device.haptics.playEffect('success');
+    showToast({
+      message: t('quick.logged', { mood: moodNames[mood] }),
+      actions: [
+        {
+          label: t('quick.addDetails'),
+          onPress: () => navigation.navigate('CheckInEditor', { checkInId: id }),
+        },
+        { label: t('common:undo'), onPress: () => runAction(() => checkIns.discardCheckIn(id)) },
+      ],
+    });
+  }
+
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={styles.faces}>
+        {MOODS.map((mood) => (
+          <Pressable
+            key={mood}
+            aria-label={t('quick.logMood', { mood: moodNames[mood] })}
+            onPress={() => runAction(() => logMood(mood))}
+            style={styles.face}
+          >
+            <MoodFace mood={mood} size={36} />
+          </Pressable>
+        ))}
+      </View>
+      <Pressable onPress={() => navigation.navigate('CheckInEditor')} style={styles.link}>
+        <Text variant="secondaryStrong" tone="primary">
+          {t('checkIn')}
+        </Text>
+      </Pressable>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ gutter, sizes, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 7,
+    paddingHorizontal: gutter < spacing.xl ? spacing.xs : 11,
+  },
+  faces: { flexDirection: 'row', gap: gutter < spacing.xl ? 0 : 2 },
+  face: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingRight: spacing.xs },
+}));
