@@ -103,8 +103,10 @@ export function createServices(device: DeviceAdapters): Services {
   const sync = createSyncService(core);
   const systemReminders = createSystemReminderService(core);
   const widgets = createWidgetService(core);
-  const erasureDependencies = { ...core, sync };
+  const erasureDependencies = { ...core, sync, widgets };
+  // They start in this order. Sync raises the revision counter, which must precede every write.
   const backgroundServices = {
+    sync,
     locks,
     plus,
     tasks,
@@ -114,7 +116,6 @@ export function createServices(device: DeviceAdapters): Services {
     systemReminders,
     health,
     aiPlan,
-    sync,
     recentlyDeleted,
   };
 
