@@ -73,7 +73,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.button,
   },
   regular: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 10, gap: 6 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surfaceMuted },
   tint: { backgroundColor: colors.primaryTint },

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
@@ -29,14 +29,8 @@ export function Input({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[
-        {
-          fontFamily,
-          fontSize,
-          color: colors.text,
-          padding: 0,
-          outlineWidth: 0,
-          outlineStyle: 'solid',
-        },
+        styles.input,
+        { fontFamily, fontSize, color: colors.text },
         // On iOS, a line height misaligns the text of a single-line input.
         inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
@@ -44,3 +38,5 @@ export function Input({
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' } });

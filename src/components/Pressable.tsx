@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   Pressable as NativePressable,
+  type GestureResponderEvent,
   type PressableProps as NativePressableProps,
   type StyleProp,
   type ViewStyle,
@@ -21,16 +22,30 @@ export interface PressableProps extends Omit<
 
 type FeedbackProps = Omit<PressableProps, 'feedback'>;
 
+/** Lets an ancestor reject presses, as a row does while it is displaced by a swipe. */
+export const PressGuardContext = createContext<() => boolean>(() => true);
+
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 const PRESSED_OPACITY_DROP = 0.2;
+// Without a delay, a row flashes at the start of every scroll and swipe.
+const HIGHLIGHT_DELAY_MS = 60;
 
 export function Pressable({
   feedback = 'scale',
   role = 'button',
+  onPress,
   ...pressableProps
 }: PressableProps): ReactNode {
   const Component = feedback === 'scale' ? ScalingPressable : HighlightingPressable;
-  return <Component role={role} {...pressableProps} />;
+  const canPress = use(PressGuardContext);
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (canPress()) {
+      onPress?.(event);
+    }
+  }
+
+  return <Component role={role} {...pressableProps} onPress={handlePress} />;
 }
 
 function ScalingPressable({ style, ...pressableProps }: FeedbackProps): ReactNode {
@@ -56,6 +71,7 @@ function HighlightingPressable({ style, ...pressableProps }: FeedbackProps): Rea
   const { colors } = useTheme();
   return (
     <NativePressable
+      unstable_pressDelay={HIGHLIGHT_DELAY_MS}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && { backgroundColor: colors.surfaceMuted }]}
     />

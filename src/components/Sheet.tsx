@@ -29,8 +29,7 @@ export interface SheetProps {
  * props one commit late. Keep the state of a text input in a component inside the sheet.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactNode {
-  const isConcealed = use(ConcealmentContext);
-  return isOpen && !isConcealed ? <OpenSheet {...sheetProps} /> : null;
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
 
 function OpenSheet({
@@ -43,22 +42,26 @@ function OpenSheet({
   const styles = useStyles();
   const id = useId();
   const navigation = use(NavigationContext);
+  const isConcealed = use(ConcealmentContext);
   const addSheet = useOverlayState((state) => state.addSheet);
   const removeSheet = useOverlayState((state) => state.removeSheet);
   const requestClose = useEffectEvent(onClose);
 
   // The portal mounts the children after this effect, so an input with autoFocus keeps its focus.
   useEffect(() => {
+    if (isConcealed) {
+      return undefined;
+    }
     Keyboard.dismiss();
     addSheet(id);
     return () => removeSheet(id);
-  }, [addSheet, id, removeSheet]);
+  }, [addSheet, id, isConcealed, removeSheet]);
 
   useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
 
   // Android calls the most recent listener first, which belongs to the topmost sheet.
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || isConcealed) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -66,11 +69,18 @@ function OpenSheet({
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isConcealed]);
 
   return (
     <Portal hostName={SHEET_HOST_NAME}>
-      <SheetPanel key={id} id={id} title={title} isFullHeight={layout === 'list'} onClose={onClose}>
+      <SheetPanel
+        key={id}
+        id={id}
+        title={title}
+        isFullHeight={layout === 'list'}
+        isConcealed={isConcealed}
+        onClose={onClose}
+      >
         {layout === 'scroll' && <SheetBody>{children}</SheetBody>}
         {layout === 'list' && <View style={styles.list}>{children}</View>}
         {layout === 'custom' && children}

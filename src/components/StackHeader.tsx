@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
+import { sizes } from '../theme/tokens';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -21,6 +22,8 @@ export interface StackHeaderProps {
 export function StackHeader({ title, onBack, onClose, trailing }: StackHeaderProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  // Equal sides centre the title. The measured width makes it yield to wide trailing controls.
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -41,12 +44,25 @@ export function StackHeader({ title, onBack, onClose, trailing }: StackHeaderPro
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View
+        style={[
+          styles.side,
+          styles.trailing,
+          trailingWidth > sizes.touchTarget && { minWidth: trailingWidth },
+        ]}
+      >
+        <View
+          style={styles.controls}
+          onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyles(({ gutter, sizes, spacing }) => ({
+const useStyles = createStyles(({ gutter, spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,9 +74,10 @@ const useStyles = createStyles(({ gutter, sizes, spacing }) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
   trailing: { justifyContent: 'flex-end' },
-  title: { maxWidth: '52%' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
 }));

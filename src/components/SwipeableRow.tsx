@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import { useDevice } from '../hooks/useDevice';
 import { createStyles } from '../theme/createStyles';
 import { motion } from '../theme/tokens';
 import { Icon } from './Icon';
+import { PressGuardContext } from './Pressable';
 
 export interface SwipeAction {
   onTrigger: () => void;
@@ -36,6 +37,8 @@ interface SwipeableRowProps {
 
 const TRIGGER_DISTANCE = 88;
 const ACTIVATION_DISTANCE = 14;
+/** How far the row follows the finger in a direction that has no action. */
+const OVERSHOOT_RATIO = 0.1;
 
 export function SwipeableRow({
   recyclingKey,
@@ -47,8 +50,9 @@ export function SwipeableRow({
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const offset = useSharedValue(0);
-  const maxOffset = completeAction ? Infinity : 0;
-  const minOffset = deleteAction ? -Infinity : 0;
+  const canComplete = completeAction !== undefined;
+  const canDelete = deleteAction !== undefined;
+  const isAtRest = useCallback(() => offset.get() === 0, [offset]);
 
   useEffect(() => {
     offset.set(0);
@@ -64,12 +68,13 @@ export function SwipeableRow({
 
   const pan = usePanGesture({
     testID: `swipe-${recyclingKey}`,
-    enabled: completeAction !== undefined || deleteAction !== undefined,
+    enabled: canComplete || canDelete,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
-      const nextOffset = Math.min(maxOffset, Math.max(minOffset, translationX));
+      const hasAction = translationX > 0 ? canComplete : canDelete;
+      const nextOffset = hasAction ? translationX : translationX * OVERSHOOT_RATIO;
       if (Math.abs(nextOffset) >= TRIGGER_DISTANCE && Math.abs(offset.get()) < TRIGGER_DISTANCE) {
         scheduleOnRN(playThresholdHaptic);
       }
@@ -95,20 +100,28 @@ export function SwipeableRow({
 
   return (
     <View style={styles.row}>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.underlay, styles.complete, completeStyle]}
-      >
-        <Icon icon={completeAction?.icon ?? Check} size={22} tone="onPrimary" />
-      </Animated.View>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.underlay, styles.delete, deleteStyle]}>
-        <Icon icon={deleteAction?.icon ?? Trash} size={22} tone="onPrimary" />
-      </Animated.View>
+      {completeAction && (
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.underlay, styles.complete, completeStyle]}
+        >
+          <Icon icon={completeAction.icon ?? Check} size={22} tone="onPrimary" />
+        </Animated.View>
+      )}
+      {deleteAction && (
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.underlay, styles.delete, deleteStyle]}
+        >
+          <Icon icon={deleteAction.icon ?? Trash} size={22} tone="onPrimary" />
+        </Animated.View>
+      )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.content, contentStyle]}>
-          {children({
-            accessibilityActions,
-            onAccessibilityAction: ({ nativeEvent }) => triggerAction(nativeEvent.actionName),
-          })}
+          <PressGuardContext value={isAtRest}>
+            {children({
+              accessibilityActions,
+              onAccessibilityAction: ({ nativeEvent }) => triggerAction(nativeEvent.actionName),
+            })}
+          </PressGuardContext>
         </Animated.View>
       </GestureDetector>
     </View>

@@ -15,7 +15,6 @@ import { useDevice } from '../hooks/useDevice';
 import { applyOpacity } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
-import { COMPACT_FONT_SCALE } from '../theme/typography';
 
 const iconByTab = { today: Sun, tasks: ListChecks, timeline: CalendarDays, journal: NotebookPen };
 
@@ -28,6 +27,8 @@ interface BottomBarProps {
 }
 
 const BUTTON_RISE = 8;
+// The largest scale at which "Timeline" fits its tab at a width of 320.
+const MAX_LABEL_SCALE = 1.2;
 
 export function BottomBar({ activeTab, onSelectTab, onPressAdd }: BottomBarProps): ReactNode {
   const styles = useStyles();
@@ -53,7 +54,7 @@ export function BottomBar({ activeTab, onSelectTab, onPressAdd }: BottomBarProps
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
         >
           {t(`tabs.${tab}`)}
         </Text>

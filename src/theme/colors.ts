@@ -31,6 +31,8 @@ const lightColors = {
   ink: '#231F1C',
   thumb: '#FFFFFF',
   track: '#E2DBD2',
+  /** The fill and the outline of objects in illustrations. */
+  scenePaper: '#FFFFFF',
   sceneOutline: '#4A423B',
 };
 
@@ -62,7 +64,8 @@ const darkColors: Colors = {
   ink: '#231F1C',
   thumb: '#FFFFFF',
   track: '#4D4740',
-  sceneOutline: '#B0A9A1',
+  scenePaper: '#EDE5DB',
+  sceneOutline: '#2D2A26',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

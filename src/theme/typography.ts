@@ -35,5 +35,5 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
 
-/** For text that is already large, or that sits in a fixed grid such as the bottom bar. */
+/** For text that is already large, or that sits in a fixed grid such as the calendar. */
 export const COMPACT_FONT_SCALE = 1.35;

@@ -11,7 +11,7 @@ export const dailyScenes = {
     <>
       <Path d="M48 92a32 32 0 0 1 64 0z" fill={colors.sun} />
       <Path d="M38 80l-8-3M47 64l-6-6M113 64l6-6M122 80l8-3" stroke={colors.sun} strokeWidth={3} />
-      <Path d="M18 92h124M52 101h34M95 101h12" stroke={colors.sceneOutline} />
+      <Path d="M18 92h124M52 101h34M95 101h12" stroke={colors.textMuted} />
       <Lark x={80} y={60} scale={0.85} />
       <Sparkle x={122} y={30} />
     </>
@@ -51,7 +51,7 @@ export const dailyScenes = {
       <Rect x={26} y={52} width={108} height={54} rx={7} fill={colors.accent} />
       <Path
         d="M80 50c-14-8-32-8-48-5v53c16-3 34-2 48 4c14-6 32-7 48-4V45c-16-3-34-3-48 5v52"
-        fill={colors.card}
+        fill={colors.scenePaper}
         stroke={colors.sceneOutline}
       />
       <TextLines path="M43 59q13-1 26 3M43 71q13-1 26 3M43 83q8-1 15 1" />
@@ -81,7 +81,7 @@ export const dailyScenes = {
       <Rect x={61} y={66} width={17} height={34} rx={6} fill={moodColors[3]} />
       <Rect x={82} y={72} width={17} height={28} rx={6} fill={moodColors[4]} />
       <Rect x={103} y={48} width={17} height={52} rx={6} fill={moodColors[5]} />
-      <Path d="M28 105h104" stroke={colors.sceneOutline} />
+      <Path d="M28 105h104" stroke={colors.textMuted} />
       <Path d="M46 64q10-20 24-14t20-8" stroke={colors.outline} strokeDasharray="0.1 5" />
       <Lark x={111.5} y={48} scale={0.66} />
       <Sparkle x={40} y={34} />

@@ -12,13 +12,13 @@ export function Paper({
   ...frame
 }: Point & { width: number; height: number; radius?: number }): ReactNode {
   const { colors } = useTheme();
-  return <Rect {...frame} rx={radius} fill={colors.card} stroke={colors.sceneOutline} />;
+  return <Rect {...frame} rx={radius} fill={colors.scenePaper} stroke={colors.sceneOutline} />;
 }
 
 /** Stands for lines of text. `path` holds horizontal segments. */
 export function TextLines({ path }: { path: string }): ReactNode {
   const { colors } = useTheme();
-  return <Path d={path} stroke={colors.track} strokeWidth={4} />;
+  return <Path d={path} stroke={colors.sceneOutline} strokeOpacity={0.18} strokeWidth={4} />;
 }
 
 export function Tick({ x, y }: Point): ReactNode {
@@ -26,7 +26,7 @@ export function Tick({ x, y }: Point): ReactNode {
   return (
     <G>
       <Circle cx={x} cy={y} r={6} fill={colors.accent} />
-      <Path d={`M${x - 2.6} ${y}l1.9 2 3.4-3.8`} stroke={colors.card} strokeWidth={1.7} />
+      <Path d={`M${x - 2.6} ${y}l1.9 2 3.4-3.8`} stroke={colors.scenePaper} strokeWidth={1.7} />
     </G>
   );
 }
@@ -50,7 +50,7 @@ export function Cloud({ transform }: { transform: string }): ReactNode {
     <Path
       transform={transform}
       d="M18 52a17 17 0 0 1-1-34a25 25 0 0 1 47-2a18.3 18.3 0 1 1 6 36z"
-      fill={colors.card}
+      fill={colors.scenePaper}
       stroke={colors.sceneOutline}
     />
   );

@@ -9,9 +9,9 @@ export const utilityScenes = {
   search: ({ colors }) => (
     <>
       <Path d="M97 85l21 19" stroke={colors.accent} strokeWidth={10} />
-      <Circle cx={74} cy={66} r={28} fill={colors.card} stroke={colors.sceneOutline} />
-      <Circle cx={74} cy={66} r={21} fill={colors.primaryTint} />
-      <Path d="M60 64a14 14 0 0 1 11-12" stroke={colors.card} strokeWidth={4} />
+      <Circle cx={74} cy={66} r={28} fill={colors.scenePaper} stroke={colors.sceneOutline} />
+      <Circle cx={74} cy={66} r={21} fill={colors.accent} fillOpacity={0.22} />
+      <Path d="M60 64a14 14 0 0 1 11-12" stroke={colors.scenePaper} strokeWidth={4} />
       <Lark x={75} y={37} scale={0.66} />
       <Sparkle x={124} y={48} />
       <Sparkle x={30} y={84} size={4} />
@@ -21,7 +21,7 @@ export const utilityScenes = {
     <>
       <Path
         d="M54 54l5 46a7 7 0 0 0 7 6h28a7 7 0 0 0 7-6l5-46z"
-        fill={colors.card}
+        fill={colors.scenePaper}
         stroke={colors.sceneOutline}
       />
       <Rect
@@ -70,7 +70,7 @@ export const utilityScenes = {
         fill={colors.sun}
         stroke={colors.sceneOutline}
       />
-      <Circle cx={49} cy={75} r={7} fill={colors.card} stroke={colors.sceneOutline} />
+      <Circle cx={49} cy={75} r={7} fill={colors.scenePaper} stroke={colors.sceneOutline} />
       <Lark x={102} y={68} scale={0.8} facing="left" />
       <Sparkle x={52} y={34} />
       <Sparkle x={86} y={100} size={4} />
@@ -100,7 +100,7 @@ export const utilityScenes = {
         stroke={moodColors[4]}
         strokeWidth={2.5}
       />
-      <Path d="M48 106h64" stroke={colors.sceneOutline} />
+      <Path d="M48 106h64" stroke={colors.textMuted} />
       <Lark x={81} y={105} scale={0.76} />
     </>
   ),

@@ -26,6 +26,8 @@ interface SheetPanelProps {
   id: string;
   title: string;
   isFullHeight: boolean;
+  /** Hides the sheet at once, and keeps its children mounted so that their input survives. */
+  isConcealed: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -36,6 +38,7 @@ export function SheetPanel({
   id,
   title,
   isFullHeight,
+  isConcealed,
   onClose,
   children,
 }: SheetPanelProps): ReactNode {
@@ -46,7 +49,7 @@ export function SheetPanel({
   const isTopmost = useOverlayState((state) => state.sheetIds.at(-1) === id);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  useAnnounce(title);
+  useAnnounce(isConcealed ? undefined : title);
 
   useEffect(() => {
     progress.set(
@@ -88,7 +91,7 @@ export function SheetPanel({
       <Animated.View
         aria-hidden
         exiting={FadeOut.duration(motion.sheetExitDuration)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, isConcealed && styles.concealed]}
       >
         <Animated.View style={[styles.scrim, scrimStyle]}>
           <Pressable
@@ -102,10 +105,16 @@ export function SheetPanel({
       <Animated.View
         aria-hidden={!isTopmost}
         exiting={SlideOutDown.duration(motion.sheetExitDuration)}
-        style={[StyleSheet.absoluteFill, styles.frame, { paddingTop: topInset + spacing.md }]}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.frame,
+          { paddingTop: topInset + spacing.md },
+          isConcealed && styles.concealed,
+        ]}
       >
         <Animated.View
           role="dialog"
+          aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
           style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle]}
@@ -155,7 +164,9 @@ const useStyles = createStyles(({ colors, gutter, radii, sizes }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
+  concealed: { opacity: 0, pointerEvents: 'none' },
   fullHeight: { flexGrow: 1 },
   handle: {
     alignSelf: 'center',

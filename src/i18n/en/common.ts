@@ -27,7 +27,7 @@ export const common = {
   actionFailed: 'That didn’t work. Please try again.',
   loadFailed: {
     title: 'Couldn’t load this',
-    message: 'Nothing has been changed. Please try again.',
+    message: 'Nothing was changed. Please try again.',
   },
   discardChanges: {
     title: 'Discard your changes?',
