@@ -81,10 +81,13 @@ function OpenSheet({
         isConcealed={isConcealed}
         onClose={onClose}
       >
-        {layout === 'scroll' && <SheetBody>{children}</SheetBody>}
-        {layout === 'list' && <View style={styles.list}>{children}</View>}
-        {layout === 'custom' && children}
-        {footer ? <SheetFooter>{footer}</SheetFooter> : null}
+        {/* The portal drops contexts, and a nested sheet must hide with this one. */}
+        <ConcealmentContext value={isConcealed}>
+          {layout === 'scroll' && <SheetBody>{children}</SheetBody>}
+          {layout === 'list' && <View style={styles.list}>{children}</View>}
+          {layout === 'custom' && children}
+          {footer ? <SheetFooter>{footer}</SheetFooter> : null}
+        </ConcealmentContext>
       </SheetPanel>
     </Portal>
   );

@@ -88,20 +88,22 @@ export function SheetPanel({
 
   return (
     <>
-      <Animated.View
-        aria-hidden
-        exiting={FadeOut.duration(motion.sheetExitDuration)}
-        style={[StyleSheet.absoluteFill, isConcealed && styles.concealed]}
-      >
-        <Animated.View style={[styles.scrim, scrimStyle]}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={requestClose}
-            style={StyleSheet.absoluteFill}
-          />
+      {!isConcealed && (
+        <Animated.View
+          aria-hidden
+          exiting={FadeOut.duration(motion.sheetExitDuration)}
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View style={[styles.scrim, scrimStyle]}>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={requestClose}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
         </Animated.View>
-      </Animated.View>
+      )}
       <Animated.View
         aria-hidden={!isTopmost}
         exiting={SlideOutDown.duration(motion.sheetExitDuration)}
