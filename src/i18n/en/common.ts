@@ -36,7 +36,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   tabs: { today: 'Today', tasks: 'Tasks', timeline: 'Timeline', journal: 'Journal' },
-  moods: { 1: 'Awful', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' },
+  moods: { '1': 'Awful', '2': 'Low', '3': 'Okay', '4': 'Good', '5': 'Great' },
   priorities: { none: 'None', low: 'Low', medium: 'Medium', high: 'High' },
   efforts: { small: 'Small', medium: 'Medium', large: 'Large' },
   effortLabels: { small: 'Small effort', medium: 'Medium effort', large: 'Large effort' },
