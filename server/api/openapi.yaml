@@ -391,8 +391,6 @@ components:
           description: Ciphertext in standard padded base64, from 1 byte to 1 MiB decoded.
           type: string
           format: byte
-          # Decoded per record, so that an error can name the record's index.
-          x-go-type: string
     PullResponse:
       type: object
       required: [records, cursor, hasMore]

@@ -70,8 +70,8 @@ func (s *Store) SetKeyID(ctx context.Context, accountID uuid.UUID, keyID string)
 	}
 }
 
-// Delete erases the account. Foreign keys cascade to its sessions, counters and
-// records; sign-in requests are linked only by address.
+// Delete erases the account. Foreign keys cascade to its sessions and counters;
+// records and sign-in requests have none.
 func (s *Store) Delete(ctx context.Context, accountID uuid.UUID) error {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// Same lock order as code verification: the sign-in request, then the account.
@@ -79,7 +79,11 @@ func (s *Store) Delete(ctx context.Context, accountID uuid.UUID) error {
 		if err != nil {
 			return err
 		}
-		return tx.Where("id = ?", accountID).Delete(&Account{}).Error
+		// This waits for the pushes in flight and blocks new ones, so the next statement sees every record.
+		if err := tx.Where("id = ?", accountID).Delete(&Account{}).Error; err != nil {
+			return err
+		}
+		return tx.Exec(`DELETE FROM records WHERE account_id = ?`, accountID).Error
 	})
 	if err != nil {
 		return fmt.Errorf("delete account: %w", err)

@@ -1,11 +1,16 @@
 package httpapi
 
 import (
-	"encoding/json"
 	"errors"
 	"io"
 	"net/http"
+	"reflect"
+	"regexp"
 	"strings"
+
+	// encoding/json/v2, which the standard library has from Go 1.27.
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"github.com/gin-gonic/gin"
 )
@@ -14,6 +19,8 @@ import (
 const BodyField = "body"
 
 const maxSmallBodyBytes = 4 << 10
+
+var arrayIndexPattern = regexp.MustCompile(`/(\d+)`)
 
 // LimitBody returns the request body, capped at maxBytes. A larger declared
 // Content-Length is rejected without reading.
@@ -30,31 +37,40 @@ func DecodeBody(c *gin.Context, target any) error {
 	if err != nil {
 		return err
 	}
-	decoder := json.NewDecoder(body)
-	if err := decoder.Decode(target); err != nil {
-		return ConvertDecodeError(err, "")
-	}
-	return ExpectEndOfBody(decoder)
-}
-
-// ExpectEndOfBody rejects data after the top-level JSON value.
-func ExpectEndOfBody(decoder *json.Decoder) error {
-	if _, err := decoder.Token(); !errors.Is(err, io.EOF) {
-		return ConvertDecodeError(err, "")
+	if err := json.UnmarshalRead(body, target); err != nil {
+		return ConvertDecodeError(err)
 	}
 	return nil
 }
 
-// ConvertDecodeError turns a json.Decoder failure into an *Error. parentField
-// is the path of the value being decoded, or "" for the top-level value.
-func ConvertDecodeError(err error, parentField string) *Error {
+// ConvertDecodeError turns a decoding failure into an *Error that names the field.
+func ConvertDecodeError(err error) *Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return NewTooLargeError(BodyField, sizeError.Limit)
 	}
-	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		if field := strings.Trim(parentField+"."+typeError.Field, "."); field != "" {
-			return NewFieldError(field, "must not be a JSON "+typeError.Value)
-		}
+	semanticError, ok := errors.AsType[*json.SemanticError](err)
+	if !ok || semanticError.JSONPointer == "" {
+		return NewFieldError(BodyField, "must be one well-formed JSON object")
 	}
-	return NewFieldError(BodyField, "must be one well-formed JSON object")
+	field := formatPointer(semanticError.JSONPointer)
+	if semanticError.GoType == reflect.TypeFor[[]byte]() {
+		return NewFieldError(field, "must be a string in standard padded base64")
+	}
+	return NewFieldError(field, "has the wrong JSON type")
+}
+
+// formatPointer turns "/records/3/id" into "records[3].id".
+func formatPointer(pointer jsontext.Pointer) string {
+	path := arrayIndexPattern.ReplaceAllString(string(pointer), "[$1]")
+	return strings.ReplaceAll(strings.TrimPrefix(path, "/"), "/", ".")
+}
+
+// WriteJSON sends a 200 with body. It is faster than c.JSON for large bodies.
+func WriteJSON(c *gin.Context, body any) {
+	encoded, err := json.Marshal(body)
+	if err != nil {
+		WriteError(c, err)
+		return
+	}
+	c.Data(http.StatusOK, "application/json; charset=utf-8", encoded)
 }

@@ -1,10 +1,12 @@
 package records
 
 import (
-	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"evenlark/server/api"
@@ -18,49 +20,52 @@ const (
 
 // decodeBatch reads an api.PushRequest one record at a time. Unmarshalling it
 // whole would allocate millions of elements for 8 MiB of "{}," before any
-// limit applied, and its errors would not name the record's index.
+// limit applied.
 func decodeBatch(body io.Reader) ([]Record, error) {
-	decoder := json.NewDecoder(body)
-	if err := expectDelimiter(decoder, '{', httpapi.BodyField, "must be a JSON object"); err != nil {
+	decoder := jsontext.NewDecoder(body)
+	if err := expectToken(decoder, '{', httpapi.BodyField, "must be a JSON object"); err != nil {
 		return nil, err
 	}
 	var batch []Record
-	for decoder.More() {
-		key, err := decoder.Token()
+	for decoder.PeekKind() == '"' {
+		key, err := decoder.ReadToken()
 		if err != nil {
-			return nil, httpapi.ConvertDecodeError(err, "")
+			return nil, httpapi.ConvertDecodeError(err)
 		}
-		if key == recordsField {
+		if key.String() == recordsField {
 			if batch, err = decodeRecords(decoder); err != nil {
 				return nil, err
 			}
-		} else if err := decoder.Decode(new(json.RawMessage)); err != nil {
-			return nil, httpapi.ConvertDecodeError(err, "")
+		} else if _, err := decoder.ReadValue(); err != nil {
+			return nil, httpapi.ConvertDecodeError(err)
 		}
 	}
-	if err := expectDelimiter(decoder, '}', httpapi.BodyField, "must be a JSON object"); err != nil {
+	if err := expectToken(decoder, '}', httpapi.BodyField, "must be a JSON object"); err != nil {
 		return nil, err
+	}
+	if _, err := decoder.ReadToken(); !errors.Is(err, io.EOF) {
+		return nil, httpapi.ConvertDecodeError(err)
 	}
 	if batch == nil {
 		return nil, httpapi.NewFieldError(recordsField, "is required")
 	}
-	return batch, httpapi.ExpectEndOfBody(decoder)
+	return batch, nil
 }
 
-func decodeRecords(decoder *json.Decoder) ([]Record, error) {
-	if err := expectDelimiter(decoder, '[', recordsField, "must be an array"); err != nil {
+func decodeRecords(decoder *jsontext.Decoder) ([]Record, error) {
+	if err := expectToken(decoder, '[', recordsField, "must be an array"); err != nil {
 		return nil, err
 	}
 	batch := []Record{}
 	seenIDs := map[uuid.UUID]bool{}
-	for index := 0; decoder.More(); index++ {
-		if index == maxBatchSize {
-			return nil, httpapi.NewFieldError(recordsField, fmt.Sprintf("must have at most %d elements", maxBatchSize))
-		}
+	for index := 0; decoder.PeekKind() != ']'; index++ {
 		// An omitted deletedAt keeps this invalid value; an explicit null clears it.
 		input := api.SyncRecord{DeletedAt: new("")}
-		if err := decoder.Decode(&input); err != nil {
-			return nil, httpapi.ConvertDecodeError(err, fmt.Sprintf("%s[%d]", recordsField, index))
+		if err := json.UnmarshalDecode(decoder, &input); err != nil {
+			return nil, httpapi.ConvertDecodeError(err)
+		}
+		if index == maxBatchSize {
+			return nil, httpapi.NewFieldError(recordsField, fmt.Sprintf("must have at most %d elements", maxBatchSize))
 		}
 		record, err := parseRecord(input, index)
 		if err != nil {
@@ -72,15 +77,15 @@ func decodeRecords(decoder *json.Decoder) ([]Record, error) {
 		seenIDs[record.ID] = true
 		batch = append(batch, record)
 	}
-	return batch, expectDelimiter(decoder, ']', recordsField, "must be an array")
+	return batch, expectToken(decoder, ']', recordsField, "must be an array")
 }
 
-func expectDelimiter(decoder *json.Decoder, expected json.Delim, field, requirement string) error {
-	token, err := decoder.Token()
+func expectToken(decoder *jsontext.Decoder, expected jsontext.Kind, field, requirement string) error {
+	token, err := decoder.ReadToken()
 	if err != nil {
-		return httpapi.ConvertDecodeError(err, "")
+		return httpapi.ConvertDecodeError(err)
 	}
-	if token != expected {
+	if token.Kind() != expected {
 		return httpapi.NewFieldError(field, requirement)
 	}
 	return nil

@@ -2,7 +2,6 @@ package records
 
 import (
 	"fmt"
-	"net/http"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -51,7 +50,7 @@ func (h *Handler) PushRecords(c *gin.Context, recordType api.RecordType) {
 	if len(staleIDs) < len(batch) {
 		h.publisher.PublishChange(accountID, recordType)
 	}
-	c.JSON(http.StatusOK, api.PushResponse{StaleIds: staleIDs})
+	httpapi.WriteJSON(c, api.PushResponse{StaleIds: staleIDs})
 }
 
 // PullRecords implements GET /sync/{type}.
@@ -70,7 +69,7 @@ func (h *Handler) PullRecords(c *gin.Context, recordType api.RecordType, params 
 	for index, record := range page.Records {
 		response.Records[index] = formatRecord(record)
 	}
-	c.JSON(http.StatusOK, response)
+	httpapi.WriteJSON(c, response)
 }
 
 func parsePushRequest(c *gin.Context, recordType api.RecordType) ([]Record, error) {

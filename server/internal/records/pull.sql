@@ -10,7 +10,9 @@ FROM (
     WHERE account_id = @account_id AND type = @type AND sequence > @since
     WINDOW page AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
     ORDER BY sequence
-    LIMIT @limit
+    -- The subquery hides the limit from the planner, which then prefers the ordered index
+    -- scan to sorting all rows of an account whose size it underestimates.
+    LIMIT (SELECT CAST(@limit AS integer))
 ) AS candidates
 WHERE cumulative_bytes <= @max_payload_bytes
 ORDER BY sequence

@@ -2,7 +2,6 @@
 package records
 
 import (
-	"encoding/base64"
 	"fmt"
 	"time"
 
@@ -19,8 +18,6 @@ const (
 	timestampRequirement = "must be an RFC 3339 UTC timestamp with milliseconds, such as 2027-01-11T08:30:00.000Z"
 )
 
-var payloadEncoding = base64.StdEncoding.Strict()
-
 // Record is one encrypted record. A tombstone has a DeletedAt.
 type Record struct {
 	ID        uuid.UUID
@@ -36,7 +33,7 @@ func parseRecord(input api.SyncRecord, index int) (Record, error) {
 	if err != nil || id.String() != input.ID {
 		return Record{}, httpapi.NewFieldError(formatField(index, "id"), "must be a lower-case hyphenated UUID")
 	}
-	record := Record{ID: id}
+	record := Record{ID: id, Payload: input.Payload}
 
 	var ok bool
 	if record.UpdatedAt, ok = parseTimestamp(input.UpdatedAt); !ok {
@@ -50,10 +47,8 @@ func parseRecord(input api.SyncRecord, index int) (Record, error) {
 		record.DeletedAt = &deletedAt
 	}
 
-	record.Payload, err = payloadEncoding.DecodeString(input.Payload)
-	// The length comparison rejects line breaks, which the decoder skips.
-	if err != nil || len(record.Payload) == 0 || payloadEncoding.EncodedLen(len(record.Payload)) != len(input.Payload) {
-		return Record{}, httpapi.NewFieldError(formatField(index, "payload"), "must be non-empty standard padded base64")
+	if len(record.Payload) == 0 {
+		return Record{}, httpapi.NewFieldError(formatField(index, "payload"), "must not be empty")
 	}
 	if len(record.Payload) > maxPayloadBytes {
 		return Record{}, httpapi.NewTooLargeError(formatField(index, "payload"), maxPayloadBytes)
@@ -65,7 +60,7 @@ func formatRecord(record Record) api.SyncRecord {
 	output := api.SyncRecord{
 		ID:        record.ID.String(),
 		UpdatedAt: formatTimestamp(record.UpdatedAt),
-		Payload:   payloadEncoding.EncodeToString(record.Payload),
+		Payload:   record.Payload,
 	}
 	if record.DeletedAt != nil {
 		output.DeletedAt = new(formatTimestamp(*record.DeletedAt))

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
 	"evenlark/server/api"
@@ -25,12 +26,14 @@ const (
 	maxPagePayloadBytes = 3 << 20
 )
 
-var (
-	//go:embed push.sql
-	pushSQL string
-	//go:embed pull.sql
-	pullSQL string
+// SQLSTATEs that push_records raises.
+const (
+	sqlStateAccountMissing = "EV401"
+	sqlStateQuotaExceeded  = "EV413"
 )
+
+//go:embed pull.sql
+var pullSQL string
 
 var errQuotaExceeded = &httpapi.Error{
 	Status:  http.StatusRequestEntityTooLarge,
@@ -57,45 +60,8 @@ func NewStore(db *gorm.DB) *Store {
 }
 
 // Push commits the records of batch that are newer than the stored ones, and
-// returns the ids of the others.
-//
-// Sequence numbers are taken under row locks that last until commit, so commit
-// order equals cursor order and a concurrent pull can skip nothing.
+// returns the ids of the others. The migrations define push_records.
 func (s *Store) Push(ctx context.Context, accountID uuid.UUID, recordType api.RecordType, batch []Record) ([]string, error) {
-	parameters := buildPushParameters(accountID, recordType, batch)
-	var staleIDs []string
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockAccount(tx, accountID); err != nil {
-			return err
-		}
-		var addedBytes, previousBytes int64
-		var staleIDsJSON []byte
-		if err := tx.Raw(pushSQL, parameters).Row().Scan(&addedBytes, &previousBytes, &staleIDsJSON); err != nil {
-			return err
-		}
-		if addedBytes > 0 && previousBytes+addedBytes > accountQuotaBytes {
-			return errQuotaExceeded
-		}
-		return json.Unmarshal(staleIDsJSON, &staleIDs)
-	})
-	if err != nil {
-		return nil, fmt.Errorf("push records: %w", err)
-	}
-	return staleIDs, nil
-}
-
-// lockAccount serializes pushes across types, which share the quota, and with
-// account deletion. It is a statement of its own so that pushSQL's snapshot is
-// taken after the previous lock holder's commit.
-func lockAccount(tx *gorm.DB, accountID uuid.UUID) error {
-	result := tx.Exec(`SELECT FROM accounts WHERE id = ? FOR NO KEY UPDATE`, accountID)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return httpapi.ErrUnauthorized
-	}
-	return result.Error
-}
-
-func buildPushParameters(accountID uuid.UUID, recordType api.RecordType, batch []Record) map[string]any {
 	ids := make([][16]byte, len(batch))
 	updatedAts := make([]time.Time, len(batch))
 	deletedAts := make([]*time.Time, len(batch))
@@ -106,15 +72,34 @@ func buildPushParameters(accountID uuid.UUID, recordType api.RecordType, batch [
 		deletedAts[index] = record.DeletedAt
 		payloads[index] = record.Payload
 	}
-	return map[string]any{
-		"account_id":         accountID,
-		"type":               string(recordType),
-		"ids":                database.NewArray(ids),
-		"updated_ats":        database.NewArray(updatedAts),
-		"deleted_ats":        database.NewArray(deletedAts),
-		"payloads":           database.NewArray(payloads),
-		"row_overhead_bytes": rowOverheadBytes,
+
+	// The statement is its own transaction. Scan returns after the commit, with its error.
+	var staleIDsJSON []byte
+	err := s.db.WithContext(ctx).Raw(`SELECT to_json(push_records(?, ?, ?, ?, ?, ?, ?, ?))`,
+		accountID, string(recordType),
+		database.NewArray(ids), database.NewArray(updatedAts), database.NewArray(deletedAts), database.NewArray(payloads),
+		rowOverheadBytes, accountQuotaBytes,
+	).Row().Scan(&staleIDsJSON)
+	if err != nil {
+		return nil, convertPushError(err)
 	}
+	var staleIDs []string
+	if err := json.Unmarshal(staleIDsJSON, &staleIDs); err != nil {
+		return nil, fmt.Errorf("decode stale ids: %w", err)
+	}
+	return staleIDs, nil
+}
+
+func convertPushError(err error) error {
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		switch postgresError.Code {
+		case sqlStateAccountMissing:
+			return httpapi.ErrUnauthorized
+		case sqlStateQuotaExceeded:
+			return errQuotaExceeded
+		}
+	}
+	return fmt.Errorf("push records: %w", err)
 }
 
 // Pull returns at most limit records whose sequence is above since.
@@ -131,7 +116,7 @@ func (s *Store) Pull(ctx context.Context, accountID uuid.UUID, recordType api.Re
 	}
 	defer func() { err = errors.Join(err, rows.Close()) }()
 
-	page.Cursor = since
+	page = Page{Records: make([]Record, 0, limit), Cursor: since}
 	for rows.Next() {
 		var record Record
 		err := rows.Scan(&record.ID, &record.UpdatedAt, &record.DeletedAt, &record.Payload, &page.Cursor, &page.HasMore)

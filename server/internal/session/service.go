@@ -3,6 +3,7 @@ package session
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -75,9 +76,12 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 // expired. A database failure is a different error, because a 401 signs the
 // device out.
 func (s *Service) FindLive(ctx context.Context, sessionID uuid.UUID) (Session, error) {
-	var session Session
-	err := s.db.WithContext(ctx).Where("id = ? AND expires_at > ?", sessionID, s.getNow()).Take(&session).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	// Every request runs this, so it skips GORM's query building and reflection.
+	session := Session{ID: sessionID}
+	err := s.db.WithContext(ctx).
+		Raw(`SELECT account_id, expires_at FROM sessions WHERE id = ? AND expires_at > ?`, sessionID, s.getNow()).
+		Row().Scan(&session.AccountID, &session.ExpiresAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return Session{}, httpapi.ErrUnauthorized
 	}
 	if err != nil {
