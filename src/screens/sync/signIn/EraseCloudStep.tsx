@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { InlineMessage } from '../../../components/InlineMessage';
+import { TextField } from '../../../components/TextField';
+import { LocalCountRows } from '../LocalCountRows';
+import { StepScreen } from '../StepScreen';
+import { useSyncAction } from '../useSyncAction';
+import type { StepProps } from './StepProps';
+
+export function EraseCloudStep({ flow, onBack }: StepProps): ReactNode {
+  const { t } = useTranslation('sync');
+  const { runAction, isRunning, errorMessage } = useSyncAction();
+  const [typedText, setTypedText] = useState('');
+  const word = t('typedConfirmation.word');
+
+  return (
+    <StepScreen
+      title={t('lostKey.eraseTitle')}
+      message={t('lostKey.eraseMessage')}
+      onBack={onBack}
+      footer={
+        <>
+          {errorMessage && <InlineMessage tone="danger" message={errorMessage} />}
+          <Button
+            variant="danger"
+            label={t('lostKey.erase')}
+            isDisabled={typedText.trim().toUpperCase() !== word}
+            isLoading={isRunning}
+            onPress={() => runAction(flow.eraseAccount)}
+          />
+        </>
+      }
+    >
+      <LocalCountRows label={t('lostKey.staysLabel')} />
+      <TextField
+        label={t('typedConfirmation.label', { word })}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </StepScreen>
+  );
+}
