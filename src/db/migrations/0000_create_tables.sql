@@ -109,6 +109,35 @@ CREATE TABLE `revision_counter` (
 	`revision` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `quarantined_records` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`app_version` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`payload` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `refused_records` (
+	`revision` integer PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_cursors` (
+	`type` text PRIMARY KEY NOT NULL,
+	`cursor` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_session` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`email` text NOT NULL,
+	`server_url` text NOT NULL,
+	`key_id` text NOT NULL,
+	`last_resend_revision` integer NOT NULL,
+	`is_account_deleted` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `categories` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
