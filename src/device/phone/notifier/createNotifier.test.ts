@@ -5,6 +5,9 @@ import { createNativeStub } from '../../../../test/phone/createNativeStub';
 import { waitUntil } from '../../../../test/waitUntil';
 import { HOUR_MS } from '../../../models/time';
 
+// Notifee validates the options of the other platform too when this is set.
+globalThis.__DEV__ = true;
+
 const EVENT_NAME = 'app.notifee.notification-event';
 const PRESS = 1;
 const ACTION_PRESS = 2;
@@ -118,8 +121,8 @@ describe('on iOS', () => {
     expect(stub.setNotificationCategories.mock.lastCall[0][0]).toMatchObject({
       id: pending[0].notification.ios.categoryId,
       actions: [
-        { id: 'complete', title: 'Complete', foreground: false },
-        { id: 'snooze', title: 'Snooze', foreground: false },
+        { id: 'complete', title: 'Complete' },
+        { id: 'snooze', title: 'Snooze' },
       ],
     });
   });
