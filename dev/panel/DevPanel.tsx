@@ -13,6 +13,7 @@ import { PlanModelSection } from './sections/PlanModelSection';
 import { SampleDataSection } from './sections/SampleDataSection';
 import { StorageSection } from './sections/StorageSection';
 import { SystemRemindersSection } from './sections/SystemRemindersSection';
+import { WidgetsSection } from './sections/WidgetsSection';
 
 interface DevPanelProps {
   device: FakeDevice;
@@ -37,6 +38,7 @@ export function DevPanel({ device, services }: DevPanelProps): ReactElement {
       <AuthenticatorSection device={device} />
       <NotificationsSection device={device} />
       <SystemRemindersSection device={device} />
+      <WidgetsSection device={device} services={services} />
       <HealthSection device={device} />
       <BillingSection device={device} />
       <PlanModelSection device={device} />

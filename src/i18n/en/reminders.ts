@@ -20,17 +20,32 @@ export const reminders = {
     checkInTitle: 'How are you feeling?',
     checkInBody: 'Take a moment to check in.',
   },
+  notices: {
+    notDetermined: {
+      title: 'Get reminded on time',
+      message: 'Evenlark needs your permission to show reminders.',
+      action: 'Allow notifications',
+    },
+    denied: {
+      title: 'Notifications are off',
+      message: 'Your reminders are saved, but this phone won’t show them until you allow it.',
+      action: 'Open Settings',
+    },
+    inexact: {
+      title: 'Reminders may arrive late',
+      message:
+        'Android can delay them by up to an hour. To get them on time, allow “Alarms & reminders” for Evenlark.',
+      action: 'Allow exact alarms',
+    },
+  },
   settings: {
     title: 'Notifications',
-    permissions: { granted: 'On', denied: 'Off', notDetermined: 'Not set up yet' },
-    late: 'On · may arrive late',
-    deniedDetail: 'Your reminders are saved, but this phone won’t show them.',
-    ask: 'Evenlark needs your permission to remind you.',
-    allow: 'Allow notifications',
-    exactAlarms: 'Reminders may arrive late',
-    exactAlarmsDetail:
-      'Android can delay them by up to an hour. To get them on time, allow “Alarms & reminders” for Evenlark.',
-    allowExactAlarms: 'Allow exact alarms',
+    statuses: {
+      granted: 'On',
+      inexact: 'On, but may arrive late',
+      denied: 'Off',
+      notDetermined: 'Not set up yet',
+    },
     checkInLabel: 'Check-ins',
     checkIn: 'Daily check-in reminder',
     checkInDetail: 'Skipped on days you’ve already checked in',
@@ -43,6 +58,7 @@ export const reminders = {
     actionsDetail: 'Right from the notification. Snooze brings it back in {{minuteCount}} minutes.',
     hidden: 'Titles are hidden',
     hiddenDetail: 'The app lock is on. You can show them under Locks in Settings.',
+    phoneLabel: 'On this phone',
     phoneSettings: 'Sounds and banners',
   },
   system: {

@@ -1,1 +1,34 @@
-export const widgets = {} as const;
+export const widgets = {
+  names: { today: 'Today', focus: 'Daily Focus', mood: 'Mood Check-ins' },
+  content: {
+    noPlan: 'No plan yet. Tap to make one.',
+    progress: '{{doneCount}} of {{totalCount}} done',
+    allDone: 'All done for today.',
+    hiddenItems_one: '{{count}} task to go. Open Evenlark to see it.',
+    hiddenItems_other: '{{count}} tasks to go. Open Evenlark to see them.',
+    overdue: 'Overdue',
+    moodPrompt: 'How are you feeling?',
+    checkInSaved: 'Checked in',
+    unlockWithPlus: 'Unlock with Plus',
+  },
+  settings: {
+    title: 'Widgets',
+    todayDetail: 'The next three steps of your plan.',
+    focusDetail: 'The one thing to do next.',
+    moodDetail: 'Log a mood without opening the app.',
+    freeLabel: 'Free',
+    plusLabel: 'With Plus',
+    seePlus: 'See Evenlark Plus',
+    hidden: 'Titles and moods are hidden',
+    hiddenDetail: 'The app lock is on. You can show them under Locks in Settings.',
+    writeFailed: 'Your widgets may be out of date',
+    stepsLabel: 'Add a widget',
+    steps: {
+      hold: 'Touch and hold an empty spot on your Home Screen.',
+      openIos: 'Tap Edit, then Add Widget.',
+      openAndroid: 'Tap Widgets.',
+      choose: 'Find Evenlark and choose a widget.',
+    },
+    privacy: 'Widgets never show your journal or your notes.',
+  },
+} as const;

@@ -1,7 +1,10 @@
 import { Stack } from '../../navigation/Stack';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 export type ReminderRoutes = {
   NotificationSettings: undefined;
 };
 
-export const reminderScreens = <Stack.Group>{null}</Stack.Group>;
+export const reminderScreens = (
+  <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+);

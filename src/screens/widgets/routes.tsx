@@ -1,7 +1,10 @@
 import { Stack } from '../../navigation/Stack';
+import { WidgetSettingsScreen } from './WidgetSettingsScreen';
 
 export type WidgetRoutes = {
   WidgetSettings: undefined;
 };
 
-export const widgetScreens = <Stack.Group>{null}</Stack.Group>;
+export const widgetScreens = (
+  <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
+);

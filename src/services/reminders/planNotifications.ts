@@ -1,6 +1,6 @@
 import { keyBy, range, sortBy, uniqBy } from 'lodash-es';
 import type { Reader } from '../../db/createDatabase';
-import { findLatestCheckIn } from '../../db/repositories/latestCheckInRepository';
+import { findLatestCheckInOn } from '../../db/repositories/checkInRepository';
 import {
   findReminderTasks,
   listActiveSnoozes,
@@ -78,10 +78,8 @@ async function listCheckInDates(input: NotificationInput): Promise<CalendarDate[
     return [];
   }
   const today = toLocalDate(input.now, input.zone);
-  const latestCheckIn = await findLatestCheckIn(input.reader);
-  return range(MAX_REPEAT_COUNT)
-    .map((dayIndex) => addDays(today, dayIndex))
-    .filter((date) => date !== latestCheckIn?.localDate);
+  const hasCheckedIn = (await findLatestCheckInOn(input.reader, today)) !== null;
+  return range(hasCheckedIn ? 1 : 0, MAX_REPEAT_COUNT).map((dayIndex) => addDays(today, dayIndex));
 }
 
 /** Returns the nearest `maxCount` notifications that the database and the settings call for. */

@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../e2e/support/fixtures';
+
+const SAMPLE_DAY = { sampleData: 'month', startTime: '2027-01-11T10:00:00Z' } as const;
+
+async function openSettings(page: Page, rowName?: RegExp) {
+  await page.getByRole('button', { name: 'Settings' }).click();
+  if (rowName) {
+    await page.getByRole('button', { name: rowName }).click();
+  }
+}
+
+test('lock screens', async ({ openApp, page, capture }) => {
+  const app = await openApp();
+  await app.evaluate(async ({ device, services }) => {
+    await services.locks.updateSettings({ isAppLockOn: true, isJournalLockOn: true });
+    device.authenticator.setMode('hold');
+  });
+  await app.restart();
+  await expect(page.getByText('Evenlark is locked')).toBeVisible();
+  await capture('lock-app');
+
+  await app.evaluate(({ device }) => device.authenticator.resolvePrompt('failed'));
+  await expect(page.getByText('Unlock failed')).toBeVisible();
+  await capture('lock-app-failed');
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await app.evaluate(({ device }) => {
+    device.authenticator.resolvePrompt('success');
+    device.authenticator.setMode('cancelled');
+  });
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await expect(page.getByText('Your journal is locked')).toBeVisible();
+  await capture('lock-journal');
+
+  await app.evaluate(({ device }) => device.authenticator.setMode('unavailable'));
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('The lock is off')).toBeVisible();
+  await capture('lock-off');
+});
+
+test('lock and connection settings', async ({ openApp, page, capture }) => {
+  const app = await openApp();
+  await openSettings(page);
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await page.getByRole('switch', { name: 'Journal lock' }).click();
+  await expect(page.getByRole('button', { name: 'Lock journal now' })).toBeVisible();
+  await capture('settings-locks');
+
+  await app.evaluate(async ({ device, services }) => {
+    await services.locks.updateSettings({ isAppLockOn: false, isJournalLockOn: false });
+    device.authenticator.setMode('unavailable');
+    device.notifier.setPermission('denied');
+    device.systemReminders.setAccess('denied');
+    device.lifecycle.enterBackground();
+    device.lifecycle.enterForeground();
+  });
+  await expect(page.getByRole('switch', { name: 'App lock' })).toBeDisabled();
+  await capture('settings-unavailable');
+});
+
+test('notification settings', async ({ openApp, page, capture }) => {
+  const app = await openApp();
+  await openSettings(page, /^Notifications/);
+  await expect(page.getByText('Get reminded on time')).toBeVisible();
+  await capture('notifications-not-set-up');
+
+  await app.evaluate(({ device }) => device.notifier.setAllowsExactAlarms(false));
+  await page.getByRole('switch', { name: 'Daily check-in reminder' }).click();
+  await expect(page.getByText('Reminders may arrive late')).toBeVisible();
+  await capture('notifications-inexact');
+
+  await app.evaluate(({ device, services }) => {
+    device.notifier.setPermission('denied');
+    return services.reminders.reconcile();
+  });
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await capture('notifications-denied');
+});
+
+test('widget settings', async ({ openApp, page, capture }) => {
+  const app = await openApp(SAMPLE_DAY);
+  await openSettings(page, /^Widgets/);
+  await expect(page.getByText('Unlock with Plus')).toHaveCount(2);
+  await capture('widgets-free');
+
+  await app.evaluate(({ device }) => device.billing.renewSubscription());
+  await expect(page.getByText('Unlock with Plus')).toHaveCount(0);
+  await capture('widgets-plus');
+
+  await app.evaluate(({ services }) => services.locks.updateSettings({ isAppLockOn: true }));
+  await expect(page.getByText('Titles and moods are hidden')).toBeVisible();
+  await capture('widgets-hidden');
+});
