@@ -86,12 +86,12 @@ export function WidgetItemDetail(props: { item: WidgetPlanItem; overdueLabel: st
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   frame: {
     minHeight: WIDGET_SIZE,
     gap: spacing.xs,
     padding: 14,
-    borderRadius: 22,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -1,12 +1,12 @@
 export const locks = {
   app: {
     title: 'Evenlark is locked',
-    message: 'Unlock with your face, fingerprint or passcode.',
+    message: 'Use your face, fingerprint or passcode.',
     promptReason: 'Unlock Evenlark',
   },
   journal: {
     title: 'Your journal is locked',
-    message: 'Unlock with your face, fingerprint or passcode to read and write.',
+    message: 'Unlock it to read and write.',
     promptReason: 'Unlock your journal',
   },
   unlock: 'Unlock',
@@ -22,7 +22,7 @@ export const locks = {
     appLock: 'App lock',
     journalLock: 'Journal lock',
     showContent: 'Show titles in widgets and notifications',
-    showContentDetail: 'Task titles and moods, without unlocking',
+    showContentDetail: 'Includes your latest mood',
     lockJournalNow: 'Lock journal now',
     explanation:
       'Uses your face, fingerprint or passcode, and locks again after you’ve been away for a minute.',

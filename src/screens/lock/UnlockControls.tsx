@@ -15,8 +15,7 @@ export function UnlockControls({ lockName }: { lockName: LockName }): ReactNode 
   const styles = useStyles();
   const { t } = useTranslation(['locks', 'common']);
   const { locks } = useServices();
-  const status = useStore(locks.store, (state) => state.unlockStatuses[lockName]);
-  const hasFailed = status === 'failed';
+  const hasFailed = useStore(locks.store, (state) => state.unlockStatuses[lockName] === 'failed');
   useAnnounce(hasFailed ? t('failed') : undefined);
 
   return (
@@ -31,7 +30,6 @@ export function UnlockControls({ lockName }: { lockName: LockName }): ReactNode 
       <Button
         label={hasFailed ? t('common:retry') : t('unlock')}
         icon={hasFailed ? RotateCw : LockOpen}
-        isLoading={status === 'prompting'}
         onPress={() => void (lockName === 'app' ? locks.unlockApp() : locks.unlockJournal())}
       />
     </View>

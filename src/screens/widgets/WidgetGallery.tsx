@@ -39,7 +39,7 @@ export function WidgetGallery({ snapshot }: { snapshot: WidgetSnapshot }): React
   return (
     <>
       <SectionLabel label={t('settings.freeLabel')} />
-      <View style={styles.row}>
+      <View style={styles.wallpaper}>
         <Figure name="today">
           <TodayWidgetPreview snapshot={snapshot} />
         </Figure>
@@ -48,7 +48,7 @@ export function WidgetGallery({ snapshot }: { snapshot: WidgetSnapshot }): React
       {billing.isAvailable && (
         <>
           <SectionLabel label={t('settings.plusLabel')} />
-          <View style={styles.row}>
+          <View style={styles.wallpaper}>
             <Figure name="focus">
               <FocusWidgetPreview snapshot={snapshot} />
             </Figure>
@@ -70,9 +70,18 @@ export function WidgetGallery({ snapshot }: { snapshot: WidgetSnapshot }): React
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.md },
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  // The tint stands for a wallpaper. It extends into the gutter, so the widgets keep their width.
+  wallpaper: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+    padding: spacing.sm,
+    paddingBottom: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceMuted,
+  },
   figure: { flex: 1, gap: spacing.sm },
-  caption: { paddingHorizontal: spacing.xs },
+  caption: { paddingHorizontal: spacing.md },
   plusButton: { marginTop: spacing.lg },
 }));
