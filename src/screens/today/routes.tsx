@@ -1,7 +1,15 @@
-import { Stack } from '../../navigation/Stack';
+import type { CalendarDate } from '../../models/time';
+import { EDITOR_OPTIONS, Stack } from '../../navigation/Stack';
+import { PlanReviewScreen } from './review/PlanReviewScreen';
+
+export type ProposalSource = 'planner' | 'ai';
 
 export type TodayRoutes = {
-  PlanReview: { source: 'planner' | 'ai' };
+  PlanReview: { source: ProposalSource; date: CalendarDate };
 };
 
-export const todayScreens = <Stack.Group>{null}</Stack.Group>;
+export const todayScreens = (
+  <Stack.Group>
+    <Stack.Screen name="PlanReview" component={PlanReviewScreen} options={EDITOR_OPTIONS} />
+  </Stack.Group>
+);

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SunArc } from '../../components/artwork/SunArc';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { getPlanTotals } from '../../models/plan';
+import type { CalendarDate } from '../../models/time';
+import { createStyles } from '../../theme/createStyles';
+import { EffortTotal, EffortWarning } from './EffortTotal';
+import { LatestCheckInChip } from './LatestCheckInChip';
+import { usePlanEntries } from './usePlanEntries';
+
+interface ProgressCardProps {
+  date: CalendarDate;
+  today: CalendarDate;
+}
+
+export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('today');
+  const { data: entries } = usePlanEntries(date);
+  if (entries === undefined) {
+    return (
+      <Card variant="tint" style={styles.card}>
+        {null}
+      </Card>
+    );
+  }
+  const { completedCount, totalCount, effortPoints } = getPlanTotals(entries);
+  const openCount = totalCount - completedCount;
+
+  function getHeadline(): string {
+    if (totalCount === 0) {
+      return t(date < today ? 'progress.emptyPast' : 'progress.empty');
+    }
+    if (openCount === 0) {
+      return t('progress.finished');
+    }
+    const amount = t('amounts', { returnObjects: true })[openCount - 1] ?? String(openCount);
+    if (date === today) {
+      return t('progress.remaining', { amount });
+    }
+    return t(date < today ? 'progress.unfinished' : 'progress.planned', { amount });
+  }
+
+  return (
+    <>
+      <Card variant="tint" style={styles.card}>
+        <SunArc
+          completedCount={completedCount}
+          totalCount={totalCount}
+          accessibilityLabel={t('progress.label', { completedCount, totalCount })}
+        />
+        <View style={styles.texts}>
+          <Text variant="headline">{getHeadline()}</Text>
+          <EffortTotal points={effortPoints} />
+          <LatestCheckInChip date={date} />
+        </View>
+      </Card>
+      <EffortWarning points={effortPoints} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.md,
+    minHeight: 112,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, alignItems: 'flex-start' },
+}));

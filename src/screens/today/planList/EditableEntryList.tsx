@@ -1,0 +1,81 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { Text } from '../../../components/Text';
+import { shortenTitle } from '../../../hooks/useTaskActions';
+import type { PlanEntry } from '../../../models/plan';
+import { createStyles } from '../../../theme/createStyles';
+import { EditableEntryRow } from './EditableEntryRow';
+import { SortableEntryList, type ScrollRef } from './SortableEntryList';
+import { listMovableTaskIds, MOVE_NAMES, useMoveEntry } from './useEntryMoves';
+
+const MOVE_ICONS = { moveToTop: ArrowUpToLine, moveUp: ArrowUp, moveDown: ArrowDown };
+
+interface EditableEntryListProps {
+  entries: PlanEntry[];
+  scrollRef: ScrollRef;
+  onReorder: (taskIds: string[]) => void;
+  onRemove: (entry: PlanEntry) => void;
+}
+
+/** Shows a control for every edit, so that none needs a swipe, a long press or a drag. */
+export function EditableEntryList({
+  entries,
+  scrollRef,
+  onReorder,
+  onRemove,
+}: EditableEntryListProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('today');
+  const moveEntry = useMoveEntry(entries, onReorder);
+  // The entry outlasts `isMenuOpen`, so that the sheet keeps its title while it closes.
+  const [menuEntry, setMenuEntry] = useState<PlanEntry>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback((entry: PlanEntry) => {
+    setMenuEntry(entry);
+    setIsMenuOpen(true);
+  }, []);
+  const renderRow = useCallback(
+    (entry: PlanEntry) => (
+      <EditableEntryRow entry={entry} onMove={moveEntry} onRemove={onRemove} onPress={openMenu} />
+    ),
+    [moveEntry, onRemove, openMenu],
+  );
+  const movableTaskIds = listMovableTaskIds(entries);
+
+  return (
+    <>
+      <SortableEntryList
+        entries={entries}
+        renderRow={renderRow}
+        activationDelayMs={0}
+        scrollRef={scrollRef}
+        onReorder={onReorder}
+      />
+      <Text variant="secondary" tone="muted" style={styles.hint}>
+        {t('plan.editHint')}
+      </Text>
+      {menuEntry && (
+        <OptionSheet
+          isOpen={isMenuOpen}
+          title={shortenTitle(menuEntry.task?.title ?? t('plan.absentTask'))}
+          options={MOVE_NAMES.map((move) => ({
+            value: move,
+            label: t(`plan.${move}`),
+            icon: MOVE_ICONS[move],
+            isDisabled: menuEntry.taskId === movableTaskIds.at(move === 'moveDown' ? -1 : 0),
+          }))}
+          onSelect={(move) => moveEntry(menuEntry.taskId, move)}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+}));
