@@ -1,7 +1,6 @@
 import { useEffect, useReducer, useRef, type ReactElement } from 'react';
 import { AppRegistry, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Pressable } from '../../../src/components/Pressable';
 import { FocusWidgetPreview } from '../../../src/components/widget/FocusWidgetPreview';
 import { MoodWidgetPreview } from '../../../src/components/widget/MoodWidgetPreview';
 import { TodayWidgetPreview } from '../../../src/components/widget/TodayWidgetPreview';
@@ -53,12 +52,14 @@ function HomeScreen({ device, services }: WidgetsProps): ReactElement | null {
               snapshot={snapshot}
               style={{ flex: 1 }}
               renderButton={(mood, face) => (
-                <Pressable
+                <button
+                  type="button"
+                  style={{ all: 'unset', cursor: 'pointer' }}
                   aria-label={snapshot.labels.moodNames[mood - 1]}
-                  onPress={() => logMood(mood)}
+                  onClick={() => logMood(mood)}
                 >
                   {face}
-                </Pressable>
+                </button>
               )}
             />
           </View>

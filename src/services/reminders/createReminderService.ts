@@ -132,6 +132,8 @@ export function createReminderService(dependencies: ReminderDependencies): Remin
       deepLinks.openLink({ target: 'task', id: taskId });
     } else {
       await (action === 'complete' ? tasks.completeTask(taskId) : snoozeTask(taskId));
+      // Android can leave a notification on screen after one of its actions.
+      await notifier.cancel([notification.id]);
     }
     // With the app closed, the process may end as soon as this resolves.
     await reconciler.run();
