@@ -6,9 +6,6 @@ import { createTestApp, type TestApp } from '../createTestApp';
 import type { SyncServer } from '../server/startSyncServer';
 import { startFaultProxy, type FaultProxy } from './startFaultProxy';
 
-/** Server settings that let one client IP sign in to many accounts. */
-export const RAISED_SIGN_IN_LIMITS = { CODES_PER_IP_PER_HOUR: '1000000' };
-
 export const ALL_TOGGLES: SyncToggles = { tasks: true, checkins: true, plan: true, journal: true };
 
 export interface SyncDevice extends TestApp {

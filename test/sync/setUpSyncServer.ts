@@ -1,5 +1,5 @@
 import { startSyncServer, type SyncServer } from '../server/startSyncServer';
-import { createSyncNetwork, RAISED_SIGN_IN_LIMITS, type SyncNetwork } from './createSyncNetwork';
+import { createSyncNetwork, type SyncNetwork } from './createSyncNetwork';
 
 /** Includes the first compilation of the server. */
 const SERVER_START_TIMEOUT_MS = 300_000;
@@ -13,7 +13,7 @@ export function setUpSyncServer(settings: Record<string, string> = {}): () => Sy
   let server: SyncServer;
 
   beforeAll(async () => {
-    server = await startSyncServer({ ...RAISED_SIGN_IN_LIMITS, ...settings });
+    server = await startSyncServer(settings);
   }, SERVER_START_TIMEOUT_MS);
   afterEach(() => Promise.all(networks.splice(0).map((network) => network.stop())));
   afterAll(() => server.stop());

@@ -2,6 +2,7 @@ import { eraseDatabase } from '../../db/eraseDatabase';
 import type { LockService } from '../locks/createLockService';
 import type { ServiceContext } from '../ServiceContext';
 import type { SyncService } from '../sync/createSyncService';
+import type { WidgetService } from '../widgets/createWidgetService';
 
 export interface DataErasureService {
   /**
@@ -19,7 +20,12 @@ export function createDataErasureService({
   locks,
   persistedStores,
   sync,
-}: ServiceContext & { locks: LockService; sync: SyncService }): DataErasureService {
+  widgets,
+}: ServiceContext & {
+  locks: LockService;
+  sync: SyncService;
+  widgets: WidgetService;
+}): DataErasureService {
   async function cancelNotifications(): Promise<void> {
     const { notifier } = device;
     const notifications = [...(await notifier.listPending()), ...(await notifier.listDisplayed())];
@@ -34,7 +40,7 @@ export function createDataErasureService({
       // Both end the session, so that no pull refills the database.
       await (erasesSyncedCopies ? sync.deleteAccount() : sync.signOut());
       // Check-ins that a widget logged would otherwise be imported into the empty database.
-      await device.widgetStore.removeAllData();
+      await widgets.removeAllData();
       await eraseDatabase(database);
       await sync.reloadSession();
       await cancelNotifications();
