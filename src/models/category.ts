@@ -12,6 +12,10 @@ export const categorySchema = syncedRecordSchema.extend({
 
 export type Category = z.infer<typeof categorySchema>;
 
+export const categoryFieldsSchema = categorySchema.pick({ name: true, color: true });
+
+export type CategoryFields = z.infer<typeof categoryFieldsSchema>;
+
 export const EMPTY_CATEGORY: Content<Category> = { name: '', color: '', sortOrder: 0 };
 
 /** Categories with the same key count as one. */

@@ -133,11 +133,15 @@ export async function countOpenTasksBySection(
   return Object.fromEntries(rows.map((row) => [row.section, row.taskCount]));
 }
 
-export async function listOpenTaskIds(reader: Reader, criteria: TaskCriteria): Promise<string[]> {
+export async function listOverdueTaskIds(
+  reader: Reader,
+  criteria: TaskCriteria,
+): Promise<string[]> {
+  const { now, zone } = criteria;
   const rows = await reader.orm
     .select({ id: tasks.id })
     .from(tasks)
-    .where(and(isOpenTask, matchesCriteria(criteria)));
+    .where(and(isOpenTask, isDueBefore(toLocalDate(now, zone), now), matchesCriteria(criteria)));
   return rows.map((row) => row.id);
 }
 

@@ -1,16 +1,17 @@
-import { listCategories } from '../../db/repositories/categoryRepository';
+import { listCategoryGroups } from '../../db/repositories/categoryRepository';
 import { deleteRecords, findRecord, undeleteRecords } from '../../db/repositories/recordRepository';
 import type { TaskCriteria } from '../../db/repositories/taskConditions';
 import {
   countOpenTasksBySection,
-  listOpenTaskIds,
+  listOverdueTaskIds,
   listTaskPage,
 } from '../../db/repositories/taskRepository';
 import { taskTable } from '../../db/tables/taskTables';
 import type { Unsubscribe } from '../../device/Unsubscribe';
-import { findCategoryById, groupCategories } from '../../models/category';
+import { findCategoryById } from '../../models/category';
 import type { Page } from '../../models/page';
 import type { Task } from '../../models/task';
+import type { TaskChanges } from '../../models/taskForm';
 import {
   UNCATEGORISED,
   type OpenTaskSection,
@@ -19,6 +20,7 @@ import {
 } from '../../models/taskList';
 import type { CalendarDate } from '../../models/time';
 import type { ServiceContext } from '../ServiceContext';
+import { captureTask, type TaskCapture } from './captureTask';
 import { startZoneRebase } from './startZoneRebase';
 import {
   completeTasks,
@@ -33,7 +35,6 @@ import {
   type NewTask,
   type SchedulesById,
   type SkipResult,
-  type TaskChanges,
 } from './taskWrites';
 
 /** Completing, reopening, deleting and rescheduling ignore an id that they do not apply to. */
@@ -42,10 +43,12 @@ export interface TaskService {
   /** Returns null for an absent or deleted task. */
   getTask(id: string): Promise<Task | null>;
   listTasks(filter: TaskFilter, cursor: TaskCursor | null): Promise<Page<Task, TaskCursor>>;
-  listOpenTaskIds(filter: TaskFilter): Promise<string[]>;
+  listOverdueTaskIds(filter: TaskFilter): Promise<string[]>;
   countOpenTasks(filter: TaskFilter): Promise<Partial<Record<OpenTaskSection, number>>>;
   /** Throws a ZodError or a PastReminderError for invalid `fields`. */
   createTask(fields: NewTask): Promise<Task>;
+  /** Creates a task with its category and its plan item, atomically. */
+  captureTask(capture: TaskCapture): Promise<Task>;
   /** Applies `changes` to the current row. Throws as `createTask` does, or a TaskNotFoundError. */
   updateTask(id: string, changes: TaskChanges): Promise<Task>;
   /** Returns the next occurrence, when it created one. */
@@ -77,7 +80,7 @@ export function createTaskService(context: ServiceContext): TaskService {
     if (categoryId === UNCATEGORISED) {
       return { ...criteria, categoryIds: null };
     }
-    const groups = groupCategories(await listCategories(database));
+    const groups = await listCategoryGroups(database);
     return { ...criteria, categoryIds: findCategoryById(groups, categoryId)?.memberIds ?? [] };
   }
 
@@ -86,11 +89,13 @@ export function createTaskService(context: ServiceContext): TaskService {
     getTask: (id) => findRecord(database, taskTable, id),
     listTasks: async (filter, cursor) =>
       listTaskPage(database, await resolveFilter(filter), cursor),
-    listOpenTaskIds: async (filter) => listOpenTaskIds(database, await resolveFilter(filter)),
+    listOverdueTaskIds: async (filter) => listOverdueTaskIds(database, await resolveFilter(filter)),
     countOpenTasks: async (filter) =>
       countOpenTasksBySection(database, await resolveFilter(filter)),
     createTask: (fields) =>
       database.runTransaction((transaction) => createTask(transaction, fields, clock)),
+    captureTask: (capture) =>
+      database.runTransaction((transaction) => captureTask(transaction, capture, clock)),
     updateTask: (id, changes) =>
       database.runTransaction((transaction) => updateTask(transaction, id, changes, clock)),
     async completeTask(id, completion) {

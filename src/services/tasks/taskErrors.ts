@@ -8,7 +8,7 @@ export class TaskNotFoundError extends Error {
 }
 
 export class PastReminderError extends Error {
-  constructor(remindAt: Instant, now: Instant) {
+  constructor(remindAt: Instant | null, now: Instant) {
     super(`remindAt is ${remindAt}; it must be later than now (${now})`);
     this.name = 'PastReminderError';
   }

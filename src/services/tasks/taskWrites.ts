@@ -10,8 +10,9 @@ import {
 } from '../../db/repositories/recordRepository';
 import { taskTable } from '../../db/tables/taskTables';
 import { OPEN_STATE } from '../../models/occurrence';
-import { createId, type Content, type Draft } from '../../models/record';
+import { createId, type Draft } from '../../models/record';
 import { EMPTY_TASK, type Task } from '../../models/task';
+import { isNewPastReminder, type TaskChanges } from '../../models/taskForm';
 import {
   getSchedule,
   getUtcOffsets,
@@ -24,22 +25,6 @@ import { PastReminderError, TaskNotFoundError } from './taskErrors';
 
 /** With the same `id`, a repeated call replaces the task instead of adding another. */
 export type NewTask = Partial<Draft<Task>> & Pick<Task, 'title'>;
-
-export type TaskChanges = Partial<
-  Pick<
-    Content<Task>,
-    | 'title'
-    | 'notes'
-    | 'categoryId'
-    | 'priority'
-    | 'effort'
-    | 'dueDate'
-    | 'dueAt'
-    | 'remindAt'
-    | 'recurrence'
-    | 'checklist'
-  >
->;
 
 /** The schedules that a reschedule replaced, by task id. */
 export type SchedulesById = Record<string, TaskSchedule>;
@@ -59,8 +44,8 @@ async function saveEdit(
   zone: TimeZone,
 ): Promise<Task> {
   const task = { ...previous, ...changes };
-  const isReminderChanged = task.remindAt !== previous.remindAt;
-  if (isReminderChanged && task.remindAt !== null && task.remindAt <= transaction.now) {
+
+  if (isNewPastReminder(previous, task, transaction.now, zone)) {
     throw new PastReminderError(task.remindAt, transaction.now);
   }
   // Times that stay keep their offsets, unless they become those of a series in this zone.
@@ -70,7 +55,8 @@ async function saveEdit(
     {
       ...task,
       dueUtcOffset: (isSeriesNew || task.dueAt !== previous.dueAt ? offsets : task).dueUtcOffset,
-      remindUtcOffset: (isSeriesNew || isReminderChanged ? offsets : task).remindUtcOffset,
+      remindUtcOffset: (isSeriesNew || task.remindAt !== previous.remindAt ? offsets : task)
+        .remindUtcOffset,
     },
   ]);
   return getRequiredTask(transaction, task.id);
