@@ -1,0 +1,19 @@
+import type { LockSettings } from '../../../src/store/locks';
+import type { RunningApp } from './launchApp';
+
+/** Leaves the locks open, and makes the user cancel every later prompt. */
+export function turnLocksOn(app: RunningApp, settings: Partial<LockSettings>): Promise<void> {
+  return app.evaluate(async ({ device, services }, change) => {
+    await services.locks.updateSettings(change);
+    device.authenticator.setMode('cancelled');
+  }, settings);
+}
+
+/** Sends the app to the background for two minutes, and brings it back. */
+export function leaveApp(app: RunningApp): Promise<void> {
+  return app.evaluate(({ device }) => {
+    device.lifecycle.enterBackground();
+    device.clock.advance(120_000);
+    device.lifecycle.enterForeground();
+  });
+}
