@@ -1,5 +1,6 @@
-import { and, between, count, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, min, sql, type SQL } from 'drizzle-orm';
 import type { DailyMood, DateInterval } from '../../models/insights/dailyMood';
+import type { MoodCount } from '../../models/insights/moodTotals';
 import {
   getPaceByMood,
   PACE_HISTORY_DAY_COUNT,
@@ -29,6 +30,25 @@ export function listDailyMoods(reader: Reader, interval: DateInterval): Promise<
     .where(isCheckInWithin(interval))
     .groupBy(checkIns.localDate)
     .orderBy(checkIns.localDate);
+}
+
+/** Lists the moods that occur, the lowest first. */
+export function listMoodCounts(reader: Reader, interval: DateInterval): Promise<MoodCount[]> {
+  return reader.orm
+    .select({ mood: checkIns.mood, checkInCount: count() })
+    .from(checkIns)
+    .where(isCheckInWithin(interval))
+    .groupBy(checkIns.mood)
+    .orderBy(checkIns.mood);
+}
+
+/** Returns the day of the oldest check-in. */
+export async function findFirstCheckInDate(reader: Reader): Promise<CalendarDate | null> {
+  const [row] = await reader.orm
+    .select({ date: min(checkIns.localDate) })
+    .from(checkIns)
+    .where(isLiveCheckIn);
+  return row?.date ?? null;
 }
 
 /** Lists each tag once, the most used first. */

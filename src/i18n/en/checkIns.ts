@@ -25,24 +25,21 @@ export const checkIns = {
   },
   tags: {
     more: 'More…',
-    required: 'Type a word or two first.',
+    add: 'Add “{{tag}}”',
     tooMany: 'You can choose up to {{limit}}.',
   },
   feelings: {
     label: 'Feelings',
+    title: 'All feelings',
     more: 'More feelings',
-    all: 'All feelings',
     add: 'Add your own feeling',
-    name: 'Feeling',
-    placeholder: 'Nostalgic, cosy, brave…',
+    search: 'Find a feeling, or add your own',
   },
   influences: {
     label: 'What’s influencing it?',
-    more: 'More influences',
-    all: 'All influences',
-    add: 'Add your own influence',
-    name: 'Influence',
-    placeholder: 'Gardening, the commute, choir…',
+    title: 'All influences',
+    add: 'Add an influence',
+    search: 'Find an influence, or add your own',
   },
   /** Suggestions only: a check-in stores the text that was chosen. */
   presetFeelings: {

@@ -1,1 +1,67 @@
-export const insights = {} as const;
+export const insights = {
+  title: 'Insights',
+  range: { label: 'Period', week: 'Week', month: 'Month', year: 'Year' },
+  checkInCount_one: '{{count}} check-in',
+  checkInCount_other: '{{count}} check-ins',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  notEnough: 'Not enough yet',
+  showAll: 'Show all {{count}}',
+  showFewer: 'Show fewer',
+  empty: {
+    title: 'Patterns start with a check-in',
+    message: 'After a few days you’ll see how your mood moves, and what tends to go with it.',
+  },
+  mood: {
+    title: 'Mood',
+    average: 'average',
+    earlier: 'Earlier period',
+    later: 'Later period',
+    notEnough: 'Your mood line appears once this period has check-ins on two days.',
+    summary:
+      'Mood from {{start}} to {{end}}: {{average}} out of 5 on average, over {{checkIns}}. Highest: {{highestMood}} on {{highestDate}}. Lowest: {{lowestMood}} on {{lowestDate}}.',
+  },
+  influences: {
+    title: 'What goes with your mood',
+    subtitle: 'Compared with check-ins without it',
+    notEnough:
+      'An influence appears once this period has {{limit}} check-ins with it and {{limit}} without.',
+    higher: '{{tag}}: mood is {{difference}} higher on average.',
+    lower: '{{tag}}: mood is {{difference}} lower on average.',
+    same: '{{tag}}: mood is about the same.',
+    counts: '{{withCount}} check-ins with it, {{withoutCount}} without.',
+    footnote: 'These go together. One may not cause the other.',
+  },
+  pace: {
+    title: 'Your pace',
+    subtitle: 'Effort you usually finish, by the day’s mood',
+    notEnough:
+      'Check in and finish tasks as you go. A mood gets its bar after {{limit}} days of it.',
+    bar: '{{mood}} days: usually {{points}} effort finished, over {{days}}.',
+    missingBar: '{{mood}} days: not enough yet, {{count}} of {{limit}} days.',
+    progress: '{{count}} of {{limit}}',
+    footnote: 'From the past year. A small task is 1, a medium 2 and a large 3.',
+  },
+  feelings: {
+    title: 'Feelings',
+    subtitle: 'Named most often, with their average mood',
+    notEnough: 'Add a feeling or two to your check-ins, and they’ll gather here.',
+    detail: '{{mood}} · {{checkIns}}',
+  },
+  mix: {
+    title: 'Mood mix',
+    subtitle: '{{checkIns}} in this period',
+    notEnough: 'There are no check-ins in this period.',
+    share: '{{mood}}: {{checkIns}}',
+  },
+  calendar: {
+    title: 'Year in colour',
+    subtitle: 'Tap a month to open one of its days',
+    earlier: 'Earlier year',
+    later: 'Later year',
+    openDay: 'Open a day',
+    month: '{{month}}: {{summary}}',
+    moodDays: '{{days}} {{mood}}',
+    emptyMonth: 'no check-ins',
+  },
+} as const;
