@@ -1,80 +1,81 @@
-import { Parser } from 'htmlparser2';
+import { dropRightWhile } from 'lodash-es';
+import { parseJournalLines, type JournalLine, type LineKind, type TextRun } from './journalLines';
 
-const BLOCK_TAGS = new Set([
-  'p',
-  'h1',
-  'h2',
-  'h3',
-  'h4',
-  'h5',
-  'h6',
-  'ul',
-  'ol',
-  'li',
-  'blockquote',
-]);
-const INLINE_TAGS = new Set(['b', 'i', 'u', 's', 'code']);
-const TAG_ALIASES = new Map([
-  ['strong', 'b'],
-  ['em', 'i'],
-  ['del', 's'],
-]);
-/** The text inside these elements is code or metadata, not writing. */
-const DROPPED_TAGS = new Set(['script', 'style', 'head']);
+const NO_BREAK_SPACE = '\u00A0';
+const CONTAINER_KINDS = new Set<LineKind>(['ul', 'ol', 'blockquote']);
 
+/** The iOS editor decodes no other named entity, so all other characters stay literal. */
 export function escapeHtmlText(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 }
 
-function getAllowedTag(name: string): string | null {
-  const tag = TAG_ALIASES.get(name) ?? name;
-  return BLOCK_TAGS.has(tag) || INLINE_TAGS.has(tag) ? tag : null;
+function getLineText({ runs }: JournalLine): string {
+  return runs.map((run) => run.text).join('');
 }
 
-/** Keeps the editor's tags without attributes, and the text of all others. It is idempotent. */
+/**
+ * Merges runs of equal style and drops trailing whitespace. Leading and repeated spaces become
+ * no-break spaces, because the Android editor would collapse them.
+ */
+function normalizeLine(line: JournalLine): JournalLine {
+  const text = getLineText(line)
+    .trimEnd()
+    .replace(/^ | (?= )/g, NO_BREAK_SPACE);
+  const runs: TextRun[] = [];
+  let offset = 0;
+  for (const { text: sourceText, styles } of line.runs) {
+    const runText = text.slice(offset, offset + sourceText.length);
+    const previousRun = runs.at(-1);
+    offset += sourceText.length;
+    if (previousRun?.styles.join() === styles.join()) {
+      previousRun.text += runText;
+    } else if (runText !== '') {
+      runs.push({ text: runText, styles });
+    }
+  }
+  return { kind: line.kind, runs };
+}
+
+function serializeRun({ text, styles }: TextRun): string {
+  return styles.reduceRight((html, style) => `<${style}>${html}</${style}>`, escapeHtmlText(text));
+}
+
+function serializeLine({ kind, runs }: JournalLine): string {
+  const content = runs.map(serializeRun).join('');
+  if (kind === 'ul' || kind === 'ol') {
+    return `<li>${content}</li>`;
+  }
+  const tag = kind === 'blockquote' ? 'p' : kind;
+  return content === '' ? '<br>' : `<${tag}>${content}</${tag}>`;
+}
+
+/**
+ * Rewrites any HTML in the subset that the iOS, Android and web editors all read back unchanged: no
+ * attributes, no nested blocks, and `<br>` only for a blank line. It keeps all text and link
+ * addresses, returns '' when there are none, and is idempotent.
+ */
 export function sanitizeJournalHtml(html: string): string {
-  let output = '';
-  let droppedDepth = 0;
-  const parser = new Parser({
-    onopentagname(name): void {
-      const tag = name === 'br' ? name : getAllowedTag(name);
-      if (DROPPED_TAGS.has(name)) {
-        droppedDepth += 1;
-      } else if (tag !== null && droppedDepth === 0) {
-        output += `<${tag}>`;
-      }
-    },
-    onclosetag(name): void {
-      const tag = getAllowedTag(name);
-      if (DROPPED_TAGS.has(name)) {
-        droppedDepth -= 1;
-      } else if (tag !== null && droppedDepth === 0) {
-        output += `</${tag}>`;
-      }
-    },
-    ontext(text): void {
-      if (droppedDepth === 0) {
-        output += escapeHtmlText(text);
-      }
-    },
-  });
-  parser.end(html);
-  return output;
+  const lines = dropRightWhile(
+    parseJournalLines(html).map(normalizeLine),
+    (line) => line.runs.length === 0,
+  );
+  return lines
+    .map((line, index) => {
+      const { kind } = line;
+      const isContained = CONTAINER_KINDS.has(kind);
+      const opening = isContained && lines[index - 1]?.kind !== kind ? `<${kind}>` : '';
+      const closing = isContained && lines[index + 1]?.kind !== kind ? `</${kind}>` : '';
+      return opening + serializeLine(line) + closing;
+    })
+    .join('');
 }
 
-/** Returns the text of sanitized `html`, with one line per block. */
+/** Returns the text of `html`, with one line per block and no blank lines. */
 export function convertHtmlToText(html: string): string {
-  let text = '';
-  const parser = new Parser({
-    onclosetag(name): void {
-      if (name === 'br' || BLOCK_TAGS.has(name)) {
-        text += '\n';
-      }
-    },
-    ontext(chunk): void {
-      text += chunk;
-    },
-  });
-  parser.end(html);
-  return text.replace(/\n+/g, '\n').trim();
+  return parseJournalLines(html).map(getLineText).filter(Boolean).join('\n').trim();
+}
+
+/** The native editors parse a value as their own format only inside an `<html>` element. */
+export function toEditorHtml(body: string): string {
+  return body === '' ? '' : `<html>${body}</html>`;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { VERSION_CAUSES } from '../../models/journalVersion';
 import { createSyncedIndexes, syncedColumns } from './syncedColumns';
 
 export const journalEntries = sqliteTable(
@@ -26,6 +27,8 @@ export const journalEntries = sqliteTable(
   ],
 );
 
+export const isLiveEntry = sql`${journalEntries.deletedAt} is null`;
+
 /** Derived from the entries, to find those that link to a task or a check-in. */
 export const journalLinks = sqliteTable(
   'journal_links',
@@ -47,8 +50,8 @@ export const journalVersions = sqliteTable(
     entryId: text('entry_id').notNull(),
     editedAt: integer('edited_at').notNull(),
     replacedAt: integer('replaced_at').notNull(),
-    /** `syncConflict` means that sync replaced an edit that this device had not sent. */
-    cause: text('cause', { enum: ['sync', 'syncConflict', 'restore', 'staleEditor'] }).notNull(),
+    cause: text('cause', { enum: VERSION_CAUSES }).notNull(),
+    isNoticeDismissed: integer('is_notice_dismissed', { mode: 'boolean' }).notNull().default(false),
     title: text('title').notNull(),
     body: text('body').notNull(),
   },

@@ -1,7 +1,8 @@
-import { truncate, union } from 'lodash-es';
+import { chunk, union } from 'lodash-es';
 import {
   EMPTY_JOURNAL_ENTRY,
   journalEntrySchema,
+  toExcerpt,
   type JournalEntry,
 } from '../../models/journalEntry';
 import { convertHtmlToText } from '../../models/journalHtml';
@@ -11,7 +12,7 @@ import type { Transaction } from '../createDatabase';
 import type { RecordTable, Stored } from '../RecordTable';
 import { journalEntries, journalLinks, journalVersions } from '../schema/journal';
 
-const MAX_EXCERPT_LENGTH = 240;
+const LINKS_PER_STATEMENT = 1000;
 
 async function replaceLinks({ orm }: Transaction, rows: Stored<JournalEntry>[]): Promise<void> {
   const entryIds = rows.map((row) => row.id);
@@ -24,8 +25,8 @@ async function replaceLinks({ orm }: Transaction, rows: Stored<JournalEntry>[]):
         entryId: row.id,
       })),
     );
-  if (links.length > 0) {
-    await orm.insert(journalLinks).values(links);
+  for (const batch of chunk(links, LINKS_PER_STATEMENT)) {
+    await orm.insert(journalLinks).values(batch);
   }
 }
 
@@ -50,7 +51,7 @@ export const journalEntryTable: RecordTable<JournalEntry> = {
   deriveColumns({ title, body }) {
     const text = convertHtmlToText(body);
     return {
-      excerpt: truncate(text, { length: MAX_EXCERPT_LENGTH, omission: '…' }),
+      excerpt: toExcerpt(text),
       searchText: toSearchText(`${title}\n${text}`),
     };
   },

@@ -1,0 +1,96 @@
+import { and, desc, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { orderBy } from 'lodash-es';
+import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
+import type { SearchKind } from '../../models/searchResult';
+import type { CalendarDate, Instant } from '../../models/time';
+import { matchesSearch } from '../conditions';
+import type { Reader } from '../createDatabase';
+import { checkIns, isLiveCheckIn } from '../schema/checkIns';
+import { isLiveEntry, journalEntries } from '../schema/journal';
+import { isDoneTask, isOpenTask, tasks } from '../schema/tasks';
+
+export interface SearchCursor {
+  date: CalendarDate;
+  at: Instant;
+  id: string;
+}
+
+export interface SearchMatch extends SearchCursor {
+  kind: SearchKind;
+}
+
+interface SearchSource {
+  kind: SearchKind;
+  table: SQLiteTable & Record<'id' | 'searchText', SQLiteColumn>;
+  condition: SQL;
+  date: SQLiteColumn | SQL;
+  at: SQLiteColumn;
+}
+
+/** Open tasks have no day, and sort before everything that has one. */
+const OPEN_TASK_DATE = sql`'9999-12-31'`;
+
+const SOURCES: SearchSource[] = [
+  { kind: 'task', table: tasks, condition: isOpenTask, date: OPEN_TASK_DATE, at: tasks.createdAt },
+  {
+    kind: 'task',
+    table: tasks,
+    condition: isDoneTask,
+    date: tasks.completedDate,
+    at: tasks.completedAt,
+  },
+  {
+    kind: 'checkIn',
+    table: checkIns,
+    condition: isLiveCheckIn,
+    date: checkIns.localDate,
+    at: checkIns.at,
+  },
+  {
+    kind: 'journalEntry',
+    table: journalEntries,
+    condition: isLiveEntry,
+    date: journalEntries.localDate,
+    at: journalEntries.writtenAt,
+  },
+];
+
+async function listSourceMatches(
+  reader: Reader,
+  { kind, table, condition, date, at }: SearchSource,
+  query: string,
+  cursor: SearchCursor | null,
+): Promise<SearchMatch[]> {
+  const isAfterCursor =
+    cursor === null
+      ? undefined
+      : sql`(${date}, ${at}, ${table.id}) < (${cursor.date}, ${cursor.at}, ${cursor.id})`;
+  const rows = await reader.orm
+    .select({
+      date: sql<CalendarDate>`${date}`,
+      at: sql<Instant>`${at}`,
+      id: sql<string>`${table.id}`,
+    })
+    .from(table)
+    .where(and(condition, isAfterCursor, matchesSearch(table.searchText, query)))
+    .orderBy(desc(date), desc(at), desc(table.id))
+    .limit(PAGE_SIZE + 1);
+  return rows.map((row) => ({ ...row, kind }));
+}
+
+/** Lists open tasks, then completed tasks, check-ins and entries together, the newest first. */
+export async function listSearchMatches(
+  reader: Reader,
+  kinds: readonly SearchKind[],
+  query: string,
+  cursor: SearchCursor | null,
+): Promise<Page<SearchMatch, SearchCursor>> {
+  const matchesBySource = await Promise.all(
+    SOURCES.filter((source) => kinds.includes(source.kind)).map((source) =>
+      listSourceMatches(reader, source, query, cursor),
+    ),
+  );
+  const matches = orderBy(matchesBySource.flat(), ['date', 'at', 'id'], ['desc', 'desc', 'desc']);
+  return buildPage(matches, ({ date, at, id }) => ({ date, at, id }));
+}
