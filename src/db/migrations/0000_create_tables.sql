@@ -54,6 +54,7 @@ CREATE TABLE `journal_versions` (
 	`edited_at` integer NOT NULL,
 	`replaced_at` integer NOT NULL,
 	`cause` text NOT NULL,
+	`is_notice_dismissed` integer DEFAULT false NOT NULL,
 	`title` text NOT NULL,
 	`body` text NOT NULL
 );

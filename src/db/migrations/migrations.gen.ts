@@ -11,7 +11,7 @@ export const migrations: string[][] = [
     "CREATE INDEX `journal_entries_by_time` ON `journal_entries` (`local_date`,`written_at`,`id`) WHERE deleted_at is null;",
     "CREATE TABLE `journal_links` (\n\t`target_id` text NOT NULL,\n\t`entry_id` text NOT NULL,\n\tPRIMARY KEY(`target_id`, `entry_id`)\n);",
     "CREATE INDEX `journal_links_by_entry` ON `journal_links` (`entry_id`);",
-    "CREATE TABLE `journal_versions` (\n\t`id` integer PRIMARY KEY NOT NULL,\n\t`entry_id` text NOT NULL,\n\t`edited_at` integer NOT NULL,\n\t`replaced_at` integer NOT NULL,\n\t`cause` text NOT NULL,\n\t`title` text NOT NULL,\n\t`body` text NOT NULL\n);",
+    "CREATE TABLE `journal_versions` (\n\t`id` integer PRIMARY KEY NOT NULL,\n\t`entry_id` text NOT NULL,\n\t`edited_at` integer NOT NULL,\n\t`replaced_at` integer NOT NULL,\n\t`cause` text NOT NULL,\n\t`is_notice_dismissed` integer DEFAULT false NOT NULL,\n\t`title` text NOT NULL,\n\t`body` text NOT NULL\n);",
     "CREATE INDEX `journal_versions_by_entry` ON `journal_versions` (`entry_id`);",
     "CREATE TABLE `plan_items` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`plan_id` text NOT NULL,\n\t`task_id` text NOT NULL,\n\t`position` integer NOT NULL,\n\t`reason` text\n);",
     "CREATE INDEX `plan_items_by_revision` ON `plan_items` (`local_revision`);",
