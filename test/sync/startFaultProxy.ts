@@ -79,6 +79,8 @@ export async function startFaultProxy(
           : response.writeHead(result.status, result.headers).end(result.body),
       );
   });
+  // Closing an idle connection could race with the next request of a busy client.
+  server.keepAliveTimeout = 0;
   server.on('connection', (socket) => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));

@@ -4,6 +4,7 @@ export const sync = {
   syncNow: 'Sync now',
   types: { tasks: 'Tasks', checkins: 'Check-ins', plan: 'Plan', journal: 'Journal' },
   journalOff: 'Only on this phone',
+  journalStopped: 'Entries that already synced stay in your cloud copy',
   journalOn: 'Encrypted before it leaves this phone',
   identity: {
     showKey: 'Show your recovery key',
@@ -58,7 +59,7 @@ export const sync = {
   },
   email: {
     title: 'Sign in to sync',
-    message: 'Everything is encrypted on your phone first, so the server can’t read it.',
+    message: 'What you sync is encrypted on your phone first, so the server can’t read it.',
     erased: 'The cloud copy is erased. Sign in again to start a new one.',
     label: 'Email',
     placeholder: 'you@example.com',
@@ -81,7 +82,7 @@ export const sync = {
     message: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
     label: '6-digit code',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{count}} s',
+    resendIn: 'You can send a new code in {{count}}\u00a0s',
     resent: 'A new code is on its way.',
   },
   accountChange: {
@@ -128,7 +129,7 @@ export const sync = {
   key: {
     saveTitle: 'Save your recovery key',
     saveMessage:
-      'You’ll need it to open your data on another phone. A password manager is a good home for it.',
+      'You’ll need it to open your data on another phone. Keep it in a password manager.',
     title: 'Your recovery key',
     message: 'Enter it on another phone after signing in as {{email}}.',
     label: 'Recovery key: {{characters}}',
@@ -159,7 +160,7 @@ export const sync = {
     syncOff: 'Nothing is set to sync. Choose what to sync in Settings.',
     refused_one: '{{count}} change wasn’t accepted',
     refused_other: '{{count}} changes weren’t accepted',
-    refusedDetail: 'Your cloud storage may be full. They’re safe here, and we’ll keep trying.',
+    refusedDetail: 'Your cloud storage may be full. Nothing is lost, and we’ll keep trying.',
     quarantined_one: '{{count}} item couldn’t be read',
     quarantined_other: '{{count}} items couldn’t be read',
     quarantinedDetail: 'We’ll try again after you update Evenlark.',
@@ -189,8 +190,7 @@ export const sync = {
   },
   erase: {
     title: 'Delete all data',
-    message:
-      'This removes everything Evenlark keeps on this phone, including settings, reminders and widget data.',
+    message: 'This removes everything Evenlark keeps on this phone, settings and widgets too.',
     localLabel: 'On this phone',
     syncedLabel: 'Synced copies',
     keep: 'Keep the synced copies',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useServices } from '../../hooks/useServices';
 import type { SyncType } from '../../models/record';
 import { SYNC_TYPE_ICONS } from './syncTypeIcons';
 
@@ -12,7 +14,12 @@ interface SyncSwitchRowProps {
 
 export function SyncSwitchRow({ type, isOn, onChange }: SyncSwitchRowProps): ReactNode {
   const { t } = useTranslation('sync');
-  const journalSubtitle = isOn ? t('journalOn') : t('journalOff');
+  const { sync } = useServices();
+  const hasAccount = useStore(sync.store, (state) => state.account !== null);
+  const hasSentEntries = useStore(sync.queue, (state) => state.acknowledgedRevisions.journal > 0);
+  const offSubtitle = hasAccount && hasSentEntries ? t('journalStopped') : t('journalOff');
+  const journalSubtitle = isOn ? t('journalOn') : offSubtitle;
+
   return (
     <SwitchRow
       icon={SYNC_TYPE_ICONS[type]}

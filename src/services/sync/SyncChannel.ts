@@ -20,6 +20,8 @@ export interface SyncChannel {
   signal: AbortSignal;
   pullSize: BatchSize;
   pushSize: BatchSize;
+  /** The `updatedAt` of each record that the server has accepted and not yet returned, by id. */
+  acceptedVersions: Map<string, string>;
   reportProgress(progress: SyncProgress): void;
 }
 

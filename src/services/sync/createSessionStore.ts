@@ -8,7 +8,7 @@ import {
 } from '../../db/repositories/syncSessionRepository';
 import { parseRecoveryKey, type RecoveryKey } from '../../models/recoveryKey';
 import type { PersistedStore, ReadonlyStore } from '../../store/createPersistedStores';
-import type { SyncQueueState } from '../../store/syncQueue';
+import { syncQueueDefinition, type SyncQueueState } from '../../store/syncQueue';
 import type { ServiceContext } from '../ServiceContext';
 
 export interface Credentials extends StoredSession {
@@ -90,7 +90,6 @@ export function createSessionStore(
   async function beginSession({ token, ...fields }: NewSession, key: RecoveryKey): Promise<void> {
     await removeToken();
     await secretStore.setSecret(getTokenName(fields.sessionId), token);
-    await queue.update({ lastSyncedAt: null });
     const { acknowledgedRevisions } = queue.getState();
     const previousResendRevision = store.getState().session?.lastResendRevision ?? 0;
     const session = await database.runTransaction(async (transaction) => {
@@ -101,6 +100,8 @@ export function createSessionStore(
       await replaceSession(transaction, row);
       return row;
     });
+    // Every row is now above these revisions, so resetting them leaves the queue as it is.
+    await queue.update(syncQueueDefinition.initialState);
     setState({ session, credentials: { ...session, token, recordKey: key.recordKey } });
   }
 

@@ -1,4 +1,4 @@
-import { isEqual, keyBy } from 'lodash-es';
+import { keyBy } from 'lodash-es';
 import type { Transaction } from '../../db/createDatabase';
 import type { RecordTable, Stored } from '../../db/RecordTable';
 import { keepReplacedText } from '../../db/repositories/journalVersionRepository';
@@ -7,25 +7,8 @@ import type { JournalEntry } from '../../models/journalEntry';
 import { isGeneratedWrite } from '../../models/occurrence';
 import type { SyncedRecord } from '../../models/record';
 import type { Instant } from '../../models/time';
-import { pickContent } from './recordCipher';
 
 type Row = Stored<SyncedRecord>;
-
-export interface QueueBoundaries {
-  /** Rows above it are queued. */
-  acknowledgedRevision: number;
-  /** Rows above it hold an edit that no server has acknowledged. */
-  lastSentRevision: number;
-}
-
-function isSameVersion(recordTable: RecordTable, local: Row, pulled: SyncedRecord): boolean {
-  return (
-    local.updatedAt === pulled.updatedAt &&
-    local.deletedAt === pulled.deletedAt &&
-    (pulled.deletedAt !== null ||
-      isEqual(pickContent(recordTable, local), pickContent(recordTable, pulled)))
-  );
-}
 
 function buildPulledRow(
   recordTable: RecordTable,
@@ -45,12 +28,15 @@ function buildPulledRow(
   return { ...local, ...pulled, ...localState, trashedAt };
 }
 
-/** Applies each pulled record whose `updatedAt` is the same as its row's, or later. */
+/**
+ * Applies each pulled record whose `updatedAt` is the same as its row's, or later. Rows above
+ * `lastSentRevision` hold an edit that no server has acknowledged.
+ */
 export async function mergeRecords(
   transaction: Transaction,
   recordTable: RecordTable,
   pulledRecords: SyncedRecord[],
-  { acknowledgedRevision, lastSentRevision }: QueueBoundaries,
+  lastSentRevision: number,
 ): Promise<void> {
   const ids = pulledRecords.map((record) => record.id);
   const localRows = keyBy(await findRows(transaction, recordTable, ids), 'id');
@@ -60,10 +46,7 @@ export async function mergeRecords(
   for (const pulled of pulledRecords) {
     const local = localRows[pulled.id];
     if (local !== undefined) {
-      // The server returns this device's own pushes too, and those need no write.
-      const isEcho =
-        local.localRevision <= acknowledgedRevision && isSameVersion(recordTable, local, pulled);
-      if (isEcho || pulled.updatedAt < local.updatedAt) {
+      if (pulled.updatedAt < local.updatedAt) {
         continue;
       }
       const { restoredAt } = local;

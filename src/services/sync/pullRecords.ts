@@ -17,12 +17,18 @@ async function applyPage(
   wireRecords: WireRecord[],
   cursor: number,
 ): Promise<void> {
-  const { type, credentials, device } = channel;
+  const { acceptedVersions, credentials, device, type } = channel;
   const { appVersion } = device.configuration;
   const decryptedRecords: DecryptedRecord[] = [];
   const unreadableRecords: QuarantinedRecord[] = [];
   const yieldIfDue = createYielder(device.clock);
   for (const wireRecord of wireRecords) {
+    // The server returns this device's own pushes too, and those need no decryption.
+    const isOwnPush = acceptedVersions.get(wireRecord.id) === wireRecord.updatedAt;
+    acceptedVersions.delete(wireRecord.id);
+    if (isOwnPush) {
+      continue;
+    }
     const decrypted = decryptRecord(credentials, type, wireRecord);
     if (decrypted === null) {
       unreadableRecords.push({ ...wireRecord, type, appVersion });
@@ -32,17 +38,16 @@ async function applyPage(
     await yieldIfDue();
   }
 
-  const acknowledgedRevision = getAcknowledgedRevision(channel);
-  const lastSentRevision = Math.max(acknowledgedRevision, credentials.lastResendRevision);
+  const lastSentRevision = Math.max(
+    getAcknowledgedRevision(channel),
+    credentials.lastResendRevision,
+  );
   await commitIfRunning(channel, async (transaction) => {
     for (const recordTable of listTablesOfType(type)) {
       const records = decryptedRecords
         .filter((decrypted) => decrypted.recordTable === recordTable)
         .map((decrypted) => decrypted.record);
-      await mergeRecords(transaction, recordTable, records, {
-        acknowledgedRevision,
-        lastSentRevision,
-      });
+      await mergeRecords(transaction, recordTable, records, lastSentRevision);
     }
     const ids = wireRecords.map((record) => record.id);
     await updateQuarantine(transaction, type, ids, unreadableRecords);

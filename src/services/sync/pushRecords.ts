@@ -57,7 +57,7 @@ async function sendBatch(
   batch: BatchItem[],
   options: { hasMore: boolean },
 ): Promise<number> {
-  const { client, pushSize, type } = channel;
+  const { acceptedVersions, client, pushSize, type } = channel;
   const onlyItem = batch.length === 1 ? batch[0] : undefined;
   try {
     const wireRecords = batch.map((item) => item.wireRecord);
@@ -67,6 +67,8 @@ async function sendBatch(
       hasMore: () => options.hasMore,
     });
     await acknowledgeBatch(channel, batch);
+    wireRecords.forEach(({ id, updatedAt }) => acceptedVersions.set(id, updatedAt));
+    staleIds.forEach((id) => acceptedVersions.delete(id));
     return staleIds.length;
   } catch (error) {
     if (onlyItem !== undefined && hasSyncReason(error, 'timeout')) {

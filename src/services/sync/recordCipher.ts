@@ -1,7 +1,6 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToUtf8, concatBytes, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
-import { pick } from 'lodash-es';
 import { z } from 'zod';
 import type { WireRecord } from '../../api/createSyncClient';
 import type { RecordTable } from '../../db/RecordTable';
@@ -41,7 +40,9 @@ function buildAssociatedData(
 
 /** Returns the fields that sync, without the local and the derived columns. */
 export function pickContent(recordTable: RecordTable, record: SyncedRecord): object {
-  return pick(record, Object.keys(recordTable.emptyContent));
+  return Object.fromEntries(
+    Object.entries(record).filter(([name]) => name in recordTable.emptyContent),
+  );
 }
 
 export function encryptRecord(

@@ -17,7 +17,7 @@ import type { Credentials } from './createSessionStore';
 import { createSyncScheduler } from './createSyncScheduler';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
-import { assertRunning, type SyncChannel } from './SyncChannel';
+import type { SyncChannel } from './SyncChannel';
 
 const DEBOUNCE_MS = 200;
 const MAX_DEBOUNCE_MS = 2000;
@@ -58,8 +58,6 @@ async function syncChannel(channel: SyncChannel): Promise<void> {
   if (staleCount > 0) {
     await pullRecords(channel);
   }
-  assertRunning(channel);
-  await channel.queue.update({ lastSyncedAt: channel.device.clock.getTime() });
 }
 
 /** Keeps `types` in sync for one session: after local edits, on foreground and on server events. */
@@ -81,6 +79,7 @@ export function startSyncEngine(
     signal,
     pullSize: createBatchSize(device.clock, type),
     pushSize: createBatchSize(device.clock, type),
+    acceptedVersions: new Map(),
     reportProgress(progress) {
       if (!signal.aborted) {
         onActivity({ progress, failure: null });
@@ -91,7 +90,11 @@ export function startSyncEngine(
     signal,
     syncType: (type) => syncChannel(getChannel(type)),
     onStart: () => onActivity({ isSyncing: true }),
-    onSuccess: () => onActivity(IDLE_ACTIVITY),
+    onSuccess() {
+      onActivity(IDLE_ACTIVITY);
+      // The time is only displayed, so a failure to store it does not pause sync.
+      queue.update({ lastSyncedAt: device.clock.getTime() }).catch(() => undefined);
+    },
     onFailure(error) {
       if (hasSyncReason(error, 'unauthorized')) {
         options.onUnauthorized();

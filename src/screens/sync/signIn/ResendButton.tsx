@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
 import { useDevice } from '../../../hooks/useDevice';
 import { RESEND_DELAY_MS } from '../../../models/signIn';
 import { SECOND_MS } from '../../../models/time';
+import { createStyles } from '../../../theme/createStyles';
 
 interface ResendButtonProps {
   /** The monotonic time of the latest code request. */
@@ -18,6 +20,7 @@ export function ResendButton({
   onPress,
 }: ResendButtonProps): ReactNode {
   const { t } = useTranslation('sync');
+  const styles = useStyles();
   const { clock } = useDevice();
   const [now, setNow] = useState(codeRequestedAt);
   const remainingMs = Math.min(codeRequestedAt + RESEND_DELAY_MS - now, RESEND_DELAY_MS);
@@ -31,18 +34,22 @@ export function ResendButton({
     return () => clearInterval(timer);
   }, [clock, isWaiting]);
 
+  if (isWaiting) {
+    return (
+      <Text tone="muted" align="center" style={styles.countdown}>
+        {t('code.resendIn', { count: Math.ceil(remainingMs / SECOND_MS) })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="ghost"
       size="compact"
-      label={
-        isWaiting
-          ? t('code.resendIn', { count: Math.ceil(remainingMs / SECOND_MS) })
-          : t('code.resend')
-      }
-      isDisabled={isWaiting}
+      label={t('code.resend')}
       isLoading={isLoading}
       onPress={onPress}
     />
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ countdown: { paddingVertical: spacing.md } }));
