@@ -1,4 +1,4 @@
-import { truncate } from 'lodash-es';
+import { differenceBy, truncate } from 'lodash-es';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/useToast';
@@ -152,8 +152,20 @@ export function useTaskActions(): TaskActions {
         }),
       planTasksToday: (ids) =>
         runWrite(async () => {
-          await plans.addTasks(getToday(), [...ids]);
-          return { message: t('toasts.planned', await describeTasks(ids)) };
+          const today = getToday();
+          const previousEntries = await plans.listEntries(today);
+          await plans.addTasks(today, ids);
+          const addedIds = differenceBy(
+            await plans.listEntries(today),
+            previousEntries,
+            'taskId',
+          ).map((entry) => entry.taskId);
+          const undo = (): Promise<unknown> =>
+            Promise.all(addedIds.map((id) => plans.removeTask(today, id)));
+          return {
+            message: t('toasts.planned', await describeTasks(addedIds)),
+            undo: addedIds.length > 0 ? undo : undefined,
+          };
         }),
     };
   }, [device, formatter, navigation, plans, showToast, t, tasks]);

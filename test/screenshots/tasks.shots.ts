@@ -23,7 +23,7 @@ test('task list', async ({ openApp, page, capture }) => {
   await capture('tasks-reschedule');
   await page.getByRole('button', { name: 'Pick a date' }).click();
   await capture('tasks-reschedule-calendar');
-  await page.getByRole('button', { name: /\b17 March/ }).click();
+  await page.getByRole('radio', { name: /\b17 March/ }).click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await capture('tasks-undo');
 });

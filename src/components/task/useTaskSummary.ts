@@ -63,7 +63,7 @@ export function useTaskSummary(options: TaskSummaryOptions): TaskSummary {
     if (dueMinuteOfDay !== false) {
       const time = formatter.formatTime(dueMinuteOfDay);
       due = date === today ? time : t('common:dates.dayAndTime', { day, time });
-    } else if (date === today && style === 'sectioned') {
+    } else if (date === today && style === 'sectioned' && category !== undefined) {
       return null;
     }
     return isTaskOverdue && style === 'standalone' ? t('row.overdue', { due }) : due;

@@ -76,6 +76,7 @@ export const tasks = {
     rescheduled_other: 'Moved {{count}} tasks to {{date}}',
     unscheduled_one: 'Removed the date from “{{title}}”',
     unscheduled_other: 'Removed the date from {{count}} tasks',
+    planned_zero: 'Nothing new to add to today’s plan',
     planned_one: 'Added “{{title}}” to today’s plan',
     planned_other: 'Added {{count}} tasks to today’s plan',
   },
@@ -150,7 +151,7 @@ export const tasks = {
     priority: 'Priority',
     effort: 'Effort',
     completedOn: 'Completed · {{date}}',
-    completeTask: 'Complete task',
+
     deleteTask: 'Delete task',
     deleteTitle: 'Delete this task?',
     deleteMessage: 'It stays in Recently deleted for 30 days.',
@@ -165,8 +166,7 @@ export const tasks = {
     },
   },
   checklist: {
-    title: 'Checklist',
-    titleWithProgress: 'Checklist · {{doneCount}} of {{count}}',
+    title: 'Checklist · {{doneCount}} of {{count}}',
     add: 'Add a step',
     step: 'Step {{position}}',
 

@@ -2,7 +2,14 @@ import { en, type ParsedResult } from 'chrono-node';
 import { findLast, range } from 'lodash-es';
 import { calendarDateSchema } from '../record';
 import { getNextWeekStart } from '../taskSchedule';
-import { addDays, MINUTE_MS, toLocalWallTime, toUtcMidnight, type CalendarDate } from '../time';
+import {
+  addDays,
+  MINUTE_MS,
+  toLocalWallTime,
+  toUtcMidnight,
+  type CalendarDate,
+  type WallTime,
+} from '../time';
 import { getMatchRange, type PhraseContext, type TextRange } from './PhraseContext';
 
 /** A date, a time or both. They may be apart, as in "Tomorrow call bank at 3pm". */
@@ -104,18 +111,22 @@ function readDate({ start, text }: ParsedResult, today: CalendarDate): CalendarD
   return namesDay ? (calendarDateSchema.safeParse(date).data ?? null) : null;
 }
 
-function readMatch(result: ParsedResult, text: string, today: CalendarDate): DateMatch[] {
-  const date = readDate(result, today);
+function readMatch(result: ParsedResult, text: string, now: WallTime): DateMatch[] {
+  const date = readDate(result, now.date);
   if (date === null && !result.start.isCertain('hour')) {
     return [];
   }
+  const minuteOfDay = readMinuteOfDay(result);
+  // At 22:00, "tonight" must not create a task that is already overdue.
+  const hasImpliedTimePassed =
+    !result.start.isCertain('hour') && date === now.date && (minuteOfDay ?? 0) <= now.minuteOfDay;
   const preposition = PREPOSITION_PATTERN.exec(text.slice(0, result.index));
   return [
     {
       start: preposition?.index ?? result.index,
       end: result.index + result.text.length,
       date,
-      minuteOfDay: readMinuteOfDay(result),
+      minuteOfDay: hasImpliedTimePassed ? null : minuteOfDay,
     },
   ];
 }
@@ -137,7 +148,7 @@ export function findDatePhrase(
   const matches = (isDayFirst ? en.GB : en.casual)
     .parse(text, reference, { forwardDate: direction === 'forward' })
     .filter((result) => isDatePhrase(result, text))
-    .flatMap((result) => readMatch(result, text, wallTime.date))
+    .flatMap((result) => readMatch(result, text, wallTime))
     .concat(readDayOfMonth(text, wallTime.date));
 
   // Titles tend to end with their date: "Move Monday lunch tomorrow".

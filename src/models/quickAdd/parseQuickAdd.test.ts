@@ -90,6 +90,12 @@ describe('parseQuickAdd', () => {
     });
   });
 
+  it('reads "tonight" as today once the evening has begun', () => {
+    expect(
+      parseText('Call tonight', { now: parseTime('2027-01-11T21:00') }).schedule,
+    ).toMatchObject({ dueDate: '2027-01-11', dueAt: null });
+  });
+
   it('follows the day and month order of the locale', () => {
     const dueDates = ['en-GB', 'en-US'].map(
       (tag) => parseText('Dentist 3/4', { isDayFirst: isDayFirstLocale(tag) }).schedule.dueDate,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { Icon } from '../../../components/Icon';
 import { Pressable } from '../../../components/Pressable';
-import { RowGroup } from '../../../components/RowGroup';
+
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import { createId } from '../../../models/record';
@@ -41,41 +41,38 @@ export function ChecklistField({ form }: { form: EditorForm }): ReactNode {
 
   return (
     <>
-      <SectionLabel
-        label={
-          fields.length === 0
-            ? t('checklist.title')
-            : t('checklist.titleWithProgress', { doneCount, count: fields.length })
-        }
-      />
-      <RowGroup>
-        {fields.map((field, index) => (
-          <ChecklistRow
-            key={field.id}
-            form={form}
-            index={index}
-            onInsertBelow={(titles) => insertSteps(index + 1, titles)}
-            onRemove={() => remove(index)}
-          />
-        ))}
-        {freeSlotCount > 0 ? (
-          <Pressable
-            feedback="highlight"
-            onPress={() => insertSteps(fields.length, [''])}
-            style={styles.lastRow}
-          >
-            <Icon icon={Plus} size={24} strokeWidth={1.6} tone="primary" />
-            <Text variant="bodyMedium" tone="primary">
-              {t('checklist.add')}
-            </Text>
-          </Pressable>
-        ) : (
-          <InlineMessage
-            message={t('checklist.full', { limit: MAX_CHECKLIST_ITEM_COUNT })}
-            style={styles.limit}
-          />
-        )}
-      </RowGroup>
+      {fields.length > 0 && (
+        <SectionLabel
+          label={t('checklist.title', { doneCount, count: fields.length })}
+          style={styles.label}
+        />
+      )}
+      {fields.map((field, index) => (
+        <ChecklistRow
+          key={field.id}
+          form={form}
+          index={index}
+          onInsertBelow={(titles) => insertSteps(index + 1, titles)}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      {freeSlotCount > 0 ? (
+        <Pressable
+          feedback="highlight"
+          onPress={() => insertSteps(fields.length, [''])}
+          style={styles.lastRow}
+        >
+          <Icon icon={Plus} size={24} strokeWidth={1.6} tone="primary" />
+          <Text variant="bodyMedium" tone="primary">
+            {t('checklist.add')}
+          </Text>
+        </Pressable>
+      ) : (
+        <InlineMessage
+          message={t('checklist.full', { limit: MAX_CHECKLIST_ITEM_COUNT })}
+          style={styles.limit}
+        />
+      )}
     </>
   );
 }
@@ -88,5 +85,6 @@ const useStyles = createStyles(({ spacing }) => ({
     minHeight: 48,
     paddingHorizontal: spacing.lg,
   },
+  label: { marginTop: -spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: spacing.lg },
   limit: { padding: spacing.lg },
 }));

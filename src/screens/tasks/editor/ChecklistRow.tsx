@@ -87,7 +87,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 2,
-    paddingVertical: 2,
+
     paddingLeft: 6,
     paddingRight: 2,
   },

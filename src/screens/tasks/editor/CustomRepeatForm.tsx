@@ -1,16 +1,13 @@
-import { range, sortBy, xor } from 'lodash-es';
+import { sortBy } from 'lodash-es';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SheetBody, SheetFooter } from '../../../components/Sheet';
 import { useToday } from '../../../hooks/useClock';
-import { useDevice } from '../../../hooks/useDevice';
 import { useFormatter } from '../../../hooks/useFormatter';
 import {
   anchorRecurrence,
@@ -19,9 +16,10 @@ import {
   recurrenceSchema,
   type RecurrencePattern,
 } from '../../../models/recurrence';
-import { getWeekday, type CalendarDate, type Weekday } from '../../../models/time';
+import { getWeekday, type CalendarDate } from '../../../models/time';
 import { useRepeatFormatter } from '../useRepeatFormatter';
 import { IntervalStepper } from './IntervalStepper';
+import { WeekdayPicker } from './WeekdayPicker';
 
 interface CustomRepeatFormProps {
   initialPattern: RecurrencePattern;
@@ -38,7 +36,6 @@ export function CustomRepeatForm({
   onConfirm,
 }: CustomRepeatFormProps): ReactNode {
   const { t } = useTranslation(['tasks', 'common']);
-  const { firstWeekday } = useDevice().locale;
   const formatter = useFormatter();
   const formatRepeat = useRepeatFormatter();
   const today = useToday();
@@ -100,22 +97,7 @@ export function CustomRepeatForm({
             onChange={setFrequency}
           />
         )}
-        {frequency === 'weekly' && (
-          <ChipGroup>
-            {range(7)
-              .map((offset) => ((firstWeekday + offset) % 7) as Weekday)
-              .map((weekday) => (
-                <Chip
-                  key={weekday}
-                  kind="checkbox"
-                  label={formatter.formatWeekday(weekday, 'short')}
-                  accessibilityLabel={formatter.formatWeekday(weekday, 'long')}
-                  isSelected={weekdays.includes(weekday)}
-                  onPress={() => setWeekdays(xor(weekdays, [weekday]))}
-                />
-              ))}
-          </ChipGroup>
-        )}
+        {frequency === 'weekly' && <WeekdayPicker value={weekdays} onChange={setWeekdays} />}
         {lacksWeekday && <InlineMessage tone="danger" message={t('repeat.noWeekday')} />}
         {pattern && renderSummary(pattern)}
       </SheetBody>

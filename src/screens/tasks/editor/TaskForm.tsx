@@ -17,7 +17,6 @@ import { LinkedEntries } from '../../journal/LinkedEntries';
 import { EffortControl } from '../EffortControl';
 import { SaveFailedBanner } from '../SaveFailedBanner';
 import { CategoryField } from './CategoryField';
-import { ChecklistField } from './ChecklistField';
 import { StoredTaskActions } from './StoredTaskActions';
 import { TextFields } from './TextFields';
 import { TimingFields } from './TimingFields';
@@ -77,15 +76,8 @@ export function TaskForm(options: TaskFormOptions): ReactNode {
         storedTask={storedTask}
         onToggle={toggleStoredTask}
       />
-      <ChecklistField form={form} />
       <SectionLabel label={t('editor.when')} />
       <TimingFields form={form} />
-      <SectionLabel label={t('editor.category')} />
-      <Controller
-        control={control}
-        name="categoryId"
-        render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
-      />
       <SectionLabel label={t('editor.priority')} />
       <Controller
         control={control}
@@ -108,6 +100,12 @@ export function TaskForm(options: TaskFormOptions): ReactNode {
         control={control}
         name="effort"
         render={({ field }) => <EffortControl value={field.value} onChange={field.onChange} />}
+      />
+      <SectionLabel label={t('editor.category')} />
+      <Controller
+        control={control}
+        name="categoryId"
+        render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
       />
       {taskId !== undefined && <LinkedEntries targetId={taskId} />}
       {storedTask !== null && (

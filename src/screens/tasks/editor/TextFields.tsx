@@ -11,6 +11,7 @@ import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { MAX_TASK_NOTES_LENGTH, MAX_TASK_TITLE_LENGTH, type Task } from '../../../models/task';
 import { createStyles } from '../../../theme/createStyles';
+import { ChecklistField } from './ChecklistField';
 import type { EditorForm } from './useTaskForm';
 
 interface TextFieldsProps {
@@ -20,16 +21,12 @@ interface TextFieldsProps {
   onToggle: () => void;
 }
 
-export function TextFields({
-  form: { control },
-  isNewTask,
-  storedTask,
-  onToggle,
-}: TextFieldsProps): ReactNode {
+export function TextFields({ form, isNewTask, storedTask, onToggle }: TextFieldsProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['tasks', 'common']);
   const formatter = useFormatter();
   const today = useToday();
+  const { control } = form;
   const completedDate = storedTask?.completedDate ?? null;
 
   return (
@@ -113,6 +110,7 @@ export function TextFields({
           </>
         )}
       />
+      <ChecklistField form={form} />
     </RowGroup>
   );
 }
