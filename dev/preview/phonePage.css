@@ -24,6 +24,11 @@ body {
   outline: none;
 }
 
+/* On a phone a multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this sets the padding of the element that
    SafeAreaProvider reads the insets from. */
 body > div[style*='safe-area-inset-top'] {

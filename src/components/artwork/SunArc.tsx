@@ -81,12 +81,14 @@ export function SunArc({
           animatedProps={sunProps}
         />
       </Svg>
-      <Text
-        variant={totalCount > 9 ? 'headline' : 'numeral'}
-        align="center"
-        maxFontSizeMultiplier={1}
-        style={styles.count}
-      >{`${completedCount}/${totalCount}`}</Text>
+      {totalCount > 0 && (
+        <Text
+          variant={totalCount > 9 ? 'headline' : 'numeral'}
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={styles.count}
+        >{`${completedCount}/${totalCount}`}</Text>
+      )}
     </View>
   );
 }

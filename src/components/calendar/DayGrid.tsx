@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { useDevice } from '../../hooks/useDevice';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Mood } from '../../models/mood';
 import {
   addDays,
   getStartOfMonth,
@@ -14,7 +15,7 @@ import {
 } from '../../models/time';
 import { createStyles } from '../../theme/createStyles';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
-import { ColorDot } from '../ColorDot';
+import { MoodFace } from '../artwork/MoodFace';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { isDateInRange, type DateRange } from './dateRange';
@@ -23,12 +24,13 @@ export interface DayGridProps extends DateRange {
   month: CalendarDate;
   selectedDate: CalendarDate | null;
   onSelectDate: (date: CalendarDate) => void;
-  /** Adds a dot to a day. Screen readers read `label` after the date. */
-  getMarker?: (date: CalendarDate) => { color: string; label: string } | undefined;
+  /** Adds a mood face to a day. Screen readers read `label` after the date. */
+  getMarker?: (date: CalendarDate) => { mood: Mood; label: string } | undefined;
 }
 
 // Six rows fit every month, and a constant height keeps the month buttons under the finger.
 const WEEK_COUNT = 6;
+const MARKER_SIZE = 20;
 
 export function DayGrid({
   month,
@@ -44,9 +46,11 @@ export function DayGrid({
   const firstDate = getStartOfWeek(month, useDevice().locale.firstWeekday);
   const dates = times(WEEK_COUNT * 7, (index) => addDays(firstDate, index));
 
+  const cellStyle = [styles.cell, getMarker && styles.markedCell];
+
   function renderDay(date: CalendarDate): ReactNode {
     if (getStartOfMonth(date) !== month) {
-      return <View key={date} style={styles.cell} />;
+      return <View key={date} style={cellStyle} />;
     }
     const isSelected = date === selectedDate;
     const isToday = date === today;
@@ -63,7 +67,7 @@ export function DayGrid({
         aria-label={marker ? `${label}, ${marker.label}` : label}
         disabled={!isDateInRange(date, range)}
         onPress={() => onSelectDate(date)}
-        style={styles.cell}
+        style={cellStyle}
       >
         <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
           <Text
@@ -73,12 +77,12 @@ export function DayGrid({
           >
             {formatter.formatNumber(Number(date.slice(8)))}
           </Text>
-          {marker && !isSelected && (
-            <View style={styles.marker}>
-              <ColorDot color={marker.color} size={5} />
-            </View>
-          )}
         </View>
+        {getMarker && (
+          <View style={styles.marker}>
+            {marker && <MoodFace mood={marker.mood} size={MARKER_SIZE} />}
+          </View>
+        )}
       </Pressable>
     );
   }
@@ -121,5 +125,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
-  marker: { position: 'absolute', bottom: 3 },
+  markedCell: { height: sizes.touchTarget + MARKER_SIZE - spacing.xs },
+  marker: { height: MARKER_SIZE, marginTop: -6 },
 }));

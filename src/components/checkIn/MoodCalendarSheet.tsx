@@ -3,7 +3,6 @@ import { useToday } from '../../hooks/useClock';
 import { useMoodByDate } from '../../hooks/useMoodByDate';
 import { useMoodNames } from '../../hooks/useMoodNames';
 import { addDays, addMonths, getStartOfMonth, type CalendarDate } from '../../models/time';
-import { useTheme } from '../../theme/useTheme';
 import { MonthCalendar } from '../MonthCalendar';
 import { Sheet } from '../Sheet';
 
@@ -22,7 +21,6 @@ export function MoodCalendarSheet({
   onSelectDate,
   onClose,
 }: MoodCalendarSheetProps): ReactNode {
-  const { moodColors } = useTheme();
   const moodNames = useMoodNames();
   const today = useToday();
   const [month, setMonth] = useState(getStartOfMonth(initialDate));
@@ -36,7 +34,7 @@ export function MoodCalendarSheet({
         onMonthChange={setMonth}
         getMarker={(date) => {
           const mood = moodByDate[date];
-          return mood && { color: moodColors[mood], label: moodNames[mood] };
+          return mood && { mood, label: moodNames[mood] };
         }}
         onSelectDate={(date) => {
           onClose();
