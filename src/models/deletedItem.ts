@@ -18,7 +18,6 @@ export interface DeletedItem extends DeletedItemKey {
   title: string;
   excerpt: string;
   mood: Mood | null;
-  color: string | null;
 }
 
 /** Counts a started day as a whole one. */
@@ -28,3 +27,5 @@ export function countRemainingDays(
 ): number {
   return clamp(Math.ceil((trashedAt + RETENTION_MS - now) / DAY_MS), 1, RETENTION_DAY_COUNT);
 }
+
+export type TrashCursor = Pick<DeletedItem, 'trashedAt' | 'id'>;

@@ -55,6 +55,14 @@ export type EntryLink =
   | { kind: 'task'; id: string; target: Task | null }
   | { kind: 'checkIn'; id: string; target: CheckIn | null };
 
+export type EntryCursor = Pick<JournalEntry, 'localDate' | 'writtenAt' | 'id'>;
+
+export interface EntryFilter {
+  dates?: readonly CalendarDate[];
+  /** The id of a task or a check-in that the entries link to. */
+  targetId?: string;
+}
+
 /** What a list shows of an entry. */
 export interface EntrySummary extends Pick<
   JournalEntry,

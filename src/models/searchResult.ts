@@ -2,7 +2,7 @@ import { sortBy } from 'lodash-es';
 import type { Mood } from './mood';
 import { toSearchText } from './searchText';
 import { buildSnippet, type Snippet } from './snippet';
-import type { CalendarDate } from './time';
+import type { CalendarDate, Instant } from './time';
 
 export const SEARCH_KINDS = ['task', 'checkIn', 'journalEntry'] as const;
 export type SearchKind = (typeof SEARCH_KINDS)[number];
@@ -32,4 +32,10 @@ export function buildResultTexts(
       sortBy(terms, (term) => foldedTitle.includes(term)),
     ),
   };
+}
+
+export interface SearchCursor {
+  date: CalendarDate;
+  at: Instant;
+  id: string;
 }

@@ -14,7 +14,16 @@ export function toSearchText(text: string): string {
     .replace(/[“”]/g, '"');
 }
 
+function listDistinctWords(text: string): string[] {
+  return uniq(toSearchText(text).split(/\s+/).filter(Boolean));
+}
+
+/** No term contains whitespace, so a long text can be stored and scanned without its repeated words. */
+export function toCompactSearchText(text: string): string {
+  return listDistinctWords(text).join(' ');
+}
+
 /** A row matches a query when its search text contains every term. */
 export function toSearchTerms(query: string): string[] {
-  return uniq(toSearchText(query).split(/\s+/).filter(Boolean)).slice(0, MAX_TERM_COUNT);
+  return listDistinctWords(query).slice(0, MAX_TERM_COUNT);
 }

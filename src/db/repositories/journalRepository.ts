@@ -1,22 +1,13 @@
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { JournalEntry } from '../../models/journalEntry';
+import type { EntryCursor, EntryFilter, JournalEntry } from '../../models/journalEntry';
 import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
-import type { CalendarDate } from '../../models/time';
 import { isAnyOf } from '../conditions';
 import type { Reader } from '../createDatabase';
 import { isLiveEntry, journalEntries, journalLinks } from '../schema/journal';
 
-export type EntryCursor = Pick<JournalEntry, 'localDate' | 'writtenAt' | 'id'>;
-
 /** An entry without its long columns. */
-export type EntryRow = EntryCursor &
+type EntryRow = EntryCursor &
   Pick<JournalEntry, 'title' | 'linkedTaskIds' | 'linkedCheckInIds'> & { excerpt: string };
-
-export interface EntryFilter {
-  dates?: readonly CalendarDate[];
-  /** The id of a task or a check-in that the entries link to. */
-  targetId?: string;
-}
 
 const { id, title, excerpt, localDate, writtenAt, linkedTaskIds, linkedCheckInIds } =
   journalEntries;

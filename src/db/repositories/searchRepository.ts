@@ -2,19 +2,13 @@ import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { orderBy } from 'lodash-es';
 import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
-import type { SearchKind } from '../../models/searchResult';
+import type { SearchCursor, SearchKind } from '../../models/searchResult';
 import type { CalendarDate, Instant } from '../../models/time';
 import { matchesSearch } from '../conditions';
 import type { Reader } from '../createDatabase';
 import { checkIns, isLiveCheckIn } from '../schema/checkIns';
 import { isLiveEntry, journalEntries } from '../schema/journal';
 import { isDoneTask, isOpenTask, tasks } from '../schema/tasks';
-
-export interface SearchCursor {
-  date: CalendarDate;
-  at: Instant;
-  id: string;
-}
 
 export interface SearchMatch extends SearchCursor {
   kind: SearchKind;

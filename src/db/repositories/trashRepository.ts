@@ -1,7 +1,7 @@
 import { and, desc, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { orderBy } from 'lodash-es';
-import type { DeletedItem, DeletedKind } from '../../models/deletedItem';
+import type { DeletedItem, DeletedKind, TrashCursor } from '../../models/deletedItem';
 import type { Mood } from '../../models/mood';
 import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
 import type { Instant } from '../../models/time';
@@ -14,9 +14,7 @@ import { checkInTable } from '../tables/checkInTable';
 import { journalEntryTable } from '../tables/journalEntryTable';
 import { categoryTable, taskTable } from '../tables/taskTables';
 
-export type TrashCursor = Pick<DeletedItem, 'trashedAt' | 'id'>;
-
-type DisplayColumns = Partial<Record<'title' | 'excerpt' | 'mood' | 'color', SQLiteColumn>>;
+type DisplayColumns = Partial<Record<'title' | 'excerpt' | 'mood', SQLiteColumn>>;
 
 const MAX_EXCERPT_LENGTH = 300;
 
@@ -29,7 +27,7 @@ export const TABLE_BY_DELETED_KIND: Record<DeletedKind, RecordTable> = {
 
 const COLUMNS_BY_KIND: Record<DeletedKind, DisplayColumns> = {
   task: { title: tasks.title, excerpt: tasks.notes },
-  category: { title: categories.name, color: categories.color },
+  category: { title: categories.name },
   checkIn: { excerpt: checkIns.note, mood: checkIns.mood },
   journalEntry: { title: journalEntries.title, excerpt: journalEntries.excerpt },
 };
@@ -57,7 +55,6 @@ async function listItemsOfKind(
       title: selectColumn(columns.title, ''),
       excerpt: sql<string>`substr(${selectColumn(columns.excerpt, '')}, 1, ${MAX_EXCERPT_LENGTH})`,
       mood: selectColumn<Mood | null>(columns.mood, null),
-      color: selectColumn<string | null>(columns.color, null),
     })
     .from(table)
     .where(and(gt(table.trashedAt, trashedAfter), isAfterCursor))

@@ -6,7 +6,7 @@ import {
   type JournalEntry,
 } from '../../models/journalEntry';
 import { convertHtmlToText } from '../../models/journalHtml';
-import { toSearchText } from '../../models/searchText';
+import { toCompactSearchText } from '../../models/searchText';
 import { isAnyOf } from '../conditions';
 import type { Transaction } from '../createDatabase';
 import type { RecordTable, Stored } from '../RecordTable';
@@ -52,7 +52,7 @@ export const journalEntryTable: RecordTable<JournalEntry> = {
     const text = convertHtmlToText(body);
     return {
       excerpt: toExcerpt(text),
-      searchText: toSearchText(`${title}\n${text}`),
+      searchText: toCompactSearchText(`${title}\n${text}`),
     };
   },
   async updateDependents(transaction, rows) {

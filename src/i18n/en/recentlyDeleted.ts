@@ -1,1 +1,19 @@
-export const recentlyDeleted = {} as const;
+export const recentlyDeleted = {
+  title: 'Recently deleted',
+  explanation: 'Deleted items stay here for {{count}} days, then they’re erased from this phone.',
+  emptyTitle: 'Nothing here',
+  kinds: { task: 'Task', category: 'Category', checkIn: 'Check-in', journalEntry: 'Journal entry' },
+  caption_one: '{{kind}} · 1 day left',
+  caption_other: '{{kind}} · {{count}} days left',
+  restore: 'Restore',
+  restoreItem: 'Restore {{title}}',
+  restored: '{{kind}} restored',
+  expired: 'That item has already been erased.',
+  erase: 'Erase now',
+  eraseTitle: 'Erase for good?',
+  eraseMessage: '“{{title}}” will be erased from this phone. This can’t be undone.',
+  eraseAll: 'Erase all',
+  eraseAllTitle: 'Erase everything here?',
+  eraseAllMessage: 'Everything in this list will be erased from this phone. This can’t be undone.',
+  locked: 'Unlock your journal to see any deleted entries.',
+} as const;

@@ -1,7 +1,10 @@
 import { Stack } from '../../navigation/Stack';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 export type RecentlyDeletedRoutes = {
   RecentlyDeleted: undefined;
 };
 
-export const recentlyDeletedScreens = <Stack.Group>{null}</Stack.Group>;
+export const recentlyDeletedScreens = (
+  <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+);

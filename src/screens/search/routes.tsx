@@ -1,7 +1,10 @@
+import type { SearchKind } from '../../models/searchResult';
 import { Stack } from '../../navigation/Stack';
+import { SearchScreen } from './SearchScreen';
 
 export type SearchRoutes = {
-  Search: undefined;
+  /** `kind` selects the initial filter. */
+  Search: { kind?: SearchKind } | undefined;
 };
 
-export const searchScreens = <Stack.Group>{null}</Stack.Group>;
+export const searchScreens = <Stack.Screen name="Search" component={SearchScreen} />;

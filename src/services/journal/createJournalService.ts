@@ -1,4 +1,3 @@
-import type { EntryCursor, EntryFilter } from '../../db/repositories/journalRepository';
 import {
   deleteVersion,
   dismissNotices,
@@ -9,6 +8,8 @@ import {
 import { deleteRecords, findRecord, undeleteRecords } from '../../db/repositories/recordRepository';
 import { journalEntryTable } from '../../db/tables/journalEntryTable';
 import type {
+  EntryCursor,
+  EntryFilter,
   EntryLink,
   EntryLinkIds,
   EntrySummary,

@@ -1,15 +1,17 @@
 import { keyBy, uniq } from 'lodash-es';
 import type { Reader } from '../../db/createDatabase';
-import {
-  listEntryRows,
-  type EntryCursor,
-  type EntryFilter,
-} from '../../db/repositories/journalRepository';
+import { listEntryRows } from '../../db/repositories/journalRepository';
 import { listNotices } from '../../db/repositories/journalVersionRepository';
 import { findRecords } from '../../db/repositories/recordRepository';
 import { checkInTable } from '../../db/tables/checkInTable';
 import { taskTable } from '../../db/tables/taskTables';
-import type { EntryLink, EntryLinkIds, EntrySummary } from '../../models/journalEntry';
+import type {
+  EntryCursor,
+  EntryFilter,
+  EntryLink,
+  EntryLinkIds,
+  EntrySummary,
+} from '../../models/journalEntry';
 import type { Page } from '../../models/page';
 
 /** Reads the targets of all `entries` at once, and returns a function that lists one entry's links. */

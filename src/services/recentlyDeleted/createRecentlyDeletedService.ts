@@ -3,7 +3,6 @@ import {
   listDeletedItems,
   listTrashedIds,
   TABLE_BY_DELETED_KIND,
-  type TrashCursor,
 } from '../../db/repositories/trashRepository';
 import type { RecordTable } from '../../db/RecordTable';
 import { RECORD_TABLES } from '../../db/tables/recordTables';
@@ -13,6 +12,7 @@ import {
   type DeletedItem,
   type DeletedItemKey,
   type DeletedKind,
+  type TrashCursor,
 } from '../../models/deletedItem';
 import type { Page } from '../../models/page';
 import type { Instant } from '../../models/time';

@@ -1,11 +1,7 @@
 import { keyBy } from 'lodash-es';
 import type { Reader } from '../../db/createDatabase';
 import { findRecords } from '../../db/repositories/recordRepository';
-import {
-  listSearchMatches,
-  type SearchCursor,
-  type SearchMatch,
-} from '../../db/repositories/searchRepository';
+import { listSearchMatches, type SearchMatch } from '../../db/repositories/searchRepository';
 import { checkInTable } from '../../db/tables/checkInTable';
 import { journalEntryTable } from '../../db/tables/journalEntryTable';
 import { taskTable } from '../../db/tables/taskTables';
@@ -16,6 +12,7 @@ import type { Page } from '../../models/page';
 import {
   buildResultTexts,
   SEARCH_KINDS,
+  type SearchCursor,
   type SearchKind,
   type SearchResult,
 } from '../../models/searchResult';

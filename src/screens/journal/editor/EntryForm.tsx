@@ -1,0 +1,107 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { IconButton } from '../../../components/IconButton';
+import { StackScreen } from '../../../components/StackScreen';
+import { Text } from '../../../components/Text';
+import { useScreenStyles } from '../../../components/useScreenStyles';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useServices } from '../../../hooks/useServices';
+import type { JournalEntry } from '../../../models/journalEntry';
+import type { EntryEditor } from '../../../services/journal/createEntryEditor';
+import { COMPACT_FONT_SCALE } from '../../../theme/typography';
+import { BodyInput, type BodyInputHandle } from './BodyInput';
+import { EntryActionsSheet } from './EntryActionsSheet';
+import { EntryBanner } from './EntryBanner';
+import { EntryDateChip } from './EntryDateChip';
+import { EntryLinks } from './EntryLinks';
+import { SaveGuard } from './SaveGuard';
+import { TitleInput } from './TitleInput';
+import { VersionsSheet } from './VersionsSheet';
+
+function SavedLabel({ editor }: { editor: EntryEditor }): ReactNode {
+  const { t } = useTranslation('journal');
+  const isSaved = useStore(editor.store, (state) => state.isStored && !state.hasUnsavedChanges);
+  return (
+    isSaved && (
+      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {t('editor.saved')}
+      </Text>
+    )
+  );
+}
+
+/** Each part subscribes to its own fields, so typing does not re-render the form. */
+export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode {
+  const screenStyles = useScreenStyles();
+  const { t } = useTranslation(['journal', 'common']);
+  const navigation = useAppNavigation();
+  const { journal } = useServices();
+  const [editor] = useState(() => journal.createEditor(entry));
+  const [openSheet, setOpenSheet] = useState<'actions' | 'versions' | null>(null);
+  const bodyRef = useRef<BodyInputHandle>(null);
+  const loadedBody = useStore(editor.store, (state) => state.loadedBody);
+  const loadCount = useStore(editor.store, (state) => state.loadCount);
+  const isStored = useStore(editor.store, (state) => state.isStored);
+  const changeBody = useCallback((body: string) => editor.changeFields({ body }), [editor]);
+
+  useEffect(() => editor.start(), [editor]);
+
+  function closeScreen(): void {
+    // A second tap during the transition would otherwise close the screen below too.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <StackScreen
+      onClose={closeScreen}
+      trailing={
+        <>
+          <SavedLabel editor={editor} />
+          <IconButton
+            icon={Ellipsis}
+            accessibilityLabel={t('editor.moreActions')}
+            isDisabled={!isStored}
+            onPress={() => setOpenSheet('actions')}
+          />
+          <Button size="compact" label={t('common:done')} onPress={closeScreen} />
+        </>
+      }
+    >
+      <View style={screenStyles.gutter}>
+        <EntryBanner editor={editor} onShowVersions={() => setOpenSheet('versions')} />
+        <ChipGroup layout="scroll">
+          <EntryDateChip editor={editor} />
+          <EntryLinks editor={editor} />
+        </ChipGroup>
+        <TitleInput editor={editor} onSubmit={() => bodyRef.current?.focus()} />
+      </View>
+      <BodyInput
+        key={loadCount}
+        ref={bodyRef}
+        initialBody={loadedBody}
+        hasInitialFocus={entry === null && loadCount === 0}
+        onChange={changeBody}
+      />
+      <EntryActionsSheet
+        editor={editor}
+        isOpen={openSheet === 'actions'}
+        onShowVersions={() => setOpenSheet('versions')}
+        onDeleted={closeScreen}
+        onClose={() => setOpenSheet(null)}
+      />
+      <VersionsSheet
+        editor={editor}
+        isOpen={openSheet === 'versions'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <SaveGuard editor={editor} />
+    </StackScreen>
+  );
+}
