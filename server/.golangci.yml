@@ -21,3 +21,8 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+  settings:
+    testifylint:
+      disable:
+        # It does not recognize WaitGroup.Go, inside which require must not be called.
+        - require-error
