@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from '../e2e/support/fixtures';
+import { createTasks, pressButton, TODAY } from '../e2e/support/plan';
+import { DAY_MS } from '../../src/models/time';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SAMPLE_DAY = { sampleData: 'month', startTime: '2027-01-11T10:00:00Z' } as const;
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('plan', async ({ openApp, page, capture }) => {
   await openApp(SAMPLE_DAY);
@@ -84,6 +80,8 @@ test('AI plan', async ({ openApp, page, capture }) => {
   });
   await pressButton(page, 'Generate AI plan');
   await expect(page.getByText('Planning your day…')).toBeVisible();
+  // A screenshot is saved once it is stable, which a spinner never is.
+  await page.addStyleTag({ content: '* { animation-play-state: paused !important }' });
   await capture('ai-plan-progress');
   await pressButton(page, 'Cancel');
 
@@ -109,4 +107,15 @@ test('large text', async ({ openApp, page, capture }) => {
   await pressButton(page, 'Build my plan');
   await expect(page.getByText('In this order')).toBeVisible();
   await capture('plan-review-large-text');
+});
+
+test('absent task and finished plan', async ({ openApp, page, capture }) => {
+  const app = await openApp();
+  const taskIds = await createTasks(app, [{ title: 'Call bank' }, { title: 'Pay rent' }], TODAY);
+  await app.evaluate(async ({ device, services }, [absentId = '', doneId = '']) => {
+    await device.sqlDriver.execute('delete from tasks where id = ?', [absentId]);
+    await services.tasks.completeTask(doneId);
+  }, taskIds);
+  await expect(page.getByText('Task not on this device')).toBeVisible();
+  await capture('today-absent-task');
 });

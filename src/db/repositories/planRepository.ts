@@ -15,6 +15,18 @@ export function listPlanItems(reader: Reader, date: CalendarDate): Promise<PlanI
     .orderBy(planItems.position, planItems.id);
 }
 
+/** Includes the tasks that were removed from the plan. */
+export async function listEverPlannedTaskIds(
+  reader: Reader,
+  date: CalendarDate,
+): Promise<string[]> {
+  const rows = await reader.orm
+    .select({ taskId: planItems.taskId })
+    .from(planItems)
+    .where(eq(planItems.planId, getPlanId(date)));
+  return rows.map((row) => row.taskId);
+}
+
 /** Lists a plan in order. An item of a deleted task is omitted, and returns when the task does. */
 export async function listPlanEntries(reader: Reader, date: CalendarDate): Promise<PlanEntry[]> {
   const items = await listPlanItems(reader, date);

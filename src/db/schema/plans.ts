@@ -29,8 +29,6 @@ export const planItems = sqliteTable(
   },
   (table) => [
     ...createSyncedIndexes('plan_items', table),
-    index('plan_items_by_plan')
-      .on(table.planId, table.position)
-      .where(sql`deleted_at is null`),
+    index('plan_items_by_plan').on(table.planId, table.position),
   ],
 );

@@ -75,7 +75,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     gap: spacing.sm,
     marginTop: spacing.md,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.lg,
   },
   button: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -1,9 +1,11 @@
 import type { Reader } from '../../db/createDatabase';
 import { listOpenTasksDueOn } from '../../db/repositories/planningRepository';
-import { findPreviousPlanDate, listPlanEntries } from '../../db/repositories/planRepository';
-import { findRows } from '../../db/repositories/recordRepository';
-import { planItemTable } from '../../db/tables/planTables';
-import { getPlanItemId, isEntryOpen } from '../../models/plan';
+import {
+  findPreviousPlanDate,
+  listEverPlannedTaskIds,
+  listPlanEntries,
+} from '../../db/repositories/planRepository';
+import { isEntryOpen } from '../../models/plan';
 import type { Task } from '../../models/task';
 import type { CalendarDate, TimeZone } from '../../models/time';
 
@@ -23,25 +25,17 @@ export async function findOffer(
   reader: Reader,
   { date, zone, declinedTaskIds }: OfferCriteria,
 ): Promise<PlanOffer | null> {
-  // Tombstones count too: a task that was removed from this plan is not offered again.
-  async function omitDecidedTasks(tasks: Task[]): Promise<Task[]> {
-    const itemIds = tasks.map((task) => getPlanItemId(date, task.id));
-    const storedItemIds = new Set(
-      (await findRows(reader, planItemTable, itemIds)).map((item) => item.id),
-    );
-    return tasks.filter(
-      ({ id }) => !storedItemIds.has(getPlanItemId(date, id)) && !declinedTaskIds.includes(id),
-    );
-  }
+  const decidedIds = new Set([...declinedTaskIds, ...(await listEverPlannedTaskIds(reader, date))]);
+  const isUndecided = (task: Task): boolean => !decidedIds.has(task.id);
 
   const previousDate = await findPreviousPlanDate(reader, date);
   if (previousDate !== null) {
     const openEntries = (await listPlanEntries(reader, previousDate)).filter(isEntryOpen);
-    const tasks = await omitDecidedTasks(openEntries.flatMap((entry) => entry.task ?? []));
+    const tasks = openEntries.flatMap((entry) => entry.task ?? []).filter(isUndecided);
     if (tasks.length > 0) {
       return { kind: 'carryOver', tasks, previousDate };
     }
   }
-  const tasks = await omitDecidedTasks(await listOpenTasksDueOn(reader, date, zone));
+  const tasks = (await listOpenTasksDueOn(reader, date, zone)).filter(isUndecided);
   return tasks.length > 0 ? { kind: 'dueToday', tasks } : null;
 }

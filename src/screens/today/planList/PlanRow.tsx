@@ -3,7 +3,7 @@ import ListMinus from 'lucide-react-native/icons/list-minus';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Sortable from 'react-native-sortables';
+import Sortable, { useItemContext } from 'react-native-sortables';
 import { ListRow } from '../../../components/ListRow';
 import {
   SwipeableRow,
@@ -14,6 +14,7 @@ import { TaskRow } from '../../../components/task/TaskRow';
 import { useTaskActions } from '../../../hooks/useTaskActions';
 import type { CategoryGroup } from '../../../models/category';
 import { isEntryDone, type PlanEntry } from '../../../models/plan';
+import type { Task } from '../../../models/task';
 import { isMoveName, useMoveActions, type MoveEntry } from './useEntryMoves';
 
 interface PlanRowProps {
@@ -32,8 +33,18 @@ export const PlanRow = memo(function PlanRow({
   const { t } = useTranslation('today');
   const { toggleTask, openTask } = useTaskActions();
   const moveActions = useMoveActions(entry);
+  const { activationAnimationProgress } = useItemContext();
   const { task, taskId, reason } = entry;
   const isDone = isEntryDone(entry);
+
+  // The release that drops a dragged row must not also count as a press on it.
+  function ignoreWhileLifted(action: (task: Task) => unknown): (task: Task) => void {
+    return (pressedTask) => {
+      if (activationAnimationProgress.get() === 0) {
+        action(pressedTask);
+      }
+    };
+  }
 
   function getToggleAction(): SwipeAction | undefined {
     if (task === null) {
@@ -69,8 +80,8 @@ export const PlanRow = memo(function PlanRow({
         task={task}
         category={category}
         reason={reason}
-        onToggle={toggleTask}
-        onPress={openTask}
+        onToggle={ignoreWhileLifted(toggleTask)}
+        onPress={ignoreWhileLifted(openTask)}
       />
     );
   }

@@ -1,11 +1,16 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { Button } from '../../../components/Button';
 import { useDevice } from '../../../hooks/useDevice';
 import type { PlanEntry } from '../../../models/plan';
 import { createStyles } from '../../../theme/createStyles';
+
+// The sortable list is not virtualised, so an unusually long plan is mounted in pages.
+const PAGE_ROW_COUNT = 30;
 
 export type ScrollRef = AnimatedRef<Animated.ScrollView>;
 
@@ -16,6 +21,7 @@ interface SortableEntryListProps {
   activationDelayMs: number;
   /** The list scrolls this view while a row is dragged near its edge. */
   scrollRef: ScrollRef;
+  /** `taskIds` omits the rows that are not shown. */
   onReorder: (taskIds: string[]) => void;
 }
 
@@ -32,6 +38,9 @@ export function SortableEntryList({
 }: SortableEntryListProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useDevice();
+  const { t } = useTranslation('today');
+  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
+  const hiddenCount = entries.length - rowLimit;
   const renderItem = useCallback<SortableGridRenderItem<PlanEntry>>(
     ({ item }) => <View style={styles.row}>{renderRow(item)}</View>,
     [renderRow, styles],
@@ -41,7 +50,7 @@ export function SortableEntryList({
     <View style={styles.card}>
       <View style={styles.rows}>
         <Sortable.Grid
-          data={entries}
+          data={entries.slice(0, rowLimit)}
           keyExtractor={getEntryKey}
           renderItem={renderItem}
           customHandle
@@ -62,6 +71,15 @@ export function SortableEntryList({
           }}
         />
       </View>
+      {hiddenCount > 0 && (
+        <View style={styles.row}>
+          <Button
+            label={t('plan.showMore', { count: hiddenCount })}
+            variant="ghost"
+            onPress={() => setRowLimit(rowLimit + PAGE_ROW_COUNT)}
+          />
+        </View>
+      )}
     </View>
   );
 }

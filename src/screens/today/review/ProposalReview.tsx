@@ -101,12 +101,17 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
         />
       }
     >
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={screenStyles.listContent}>
-        <PaceCard
-          pace={proposal.pace}
-          source={source}
-          effortPoints={getPlanTotals(entries).effortPoints}
-        />
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={[screenStyles.listContent, styles.content]}
+      >
+        {(proposal.hasCandidates || entries.length > 0) && (
+          <PaceCard
+            pace={proposal.pace}
+            source={source}
+            effortPoints={getPlanTotals(entries).effortPoints}
+          />
+        )}
         {entries.length === 0 ? (
           <EmptyState
             illustration="plan"
@@ -158,4 +163,7 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ addButton: { marginTop: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({
+  content: { flexGrow: 1 },
+  addButton: { marginTop: spacing.md },
+}));
