@@ -75,7 +75,7 @@ CREATE TABLE `plan_items` (
 --> statement-breakpoint
 CREATE INDEX `plan_items_by_revision` ON `plan_items` (`local_revision`);--> statement-breakpoint
 CREATE INDEX `plan_items_in_trash` ON `plan_items` (`trashed_at`) WHERE trashed_at is not null;--> statement-breakpoint
-CREATE INDEX `plan_items_by_plan` ON `plan_items` (`plan_id`,`position`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `plan_items_by_plan` ON `plan_items` (`plan_id`,`position`);--> statement-breakpoint
 CREATE TABLE `plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

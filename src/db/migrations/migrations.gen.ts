@@ -16,7 +16,7 @@ export const migrations: string[][] = [
     "CREATE TABLE `plan_items` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`plan_id` text NOT NULL,\n\t`task_id` text NOT NULL,\n\t`position` integer NOT NULL,\n\t`reason` text\n);",
     "CREATE INDEX `plan_items_by_revision` ON `plan_items` (`local_revision`);",
     "CREATE INDEX `plan_items_in_trash` ON `plan_items` (`trashed_at`) WHERE trashed_at is not null;",
-    "CREATE INDEX `plan_items_by_plan` ON `plan_items` (`plan_id`,`position`) WHERE deleted_at is null;",
+    "CREATE INDEX `plan_items_by_plan` ON `plan_items` (`plan_id`,`position`);",
     "CREATE TABLE `plans` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`date` text NOT NULL,\n\t`source` text NOT NULL,\n\t`created_at` integer NOT NULL\n);",
     "CREATE INDEX `plans_by_revision` ON `plans` (`local_revision`);",
     "CREATE INDEX `plans_in_trash` ON `plans` (`trashed_at`) WHERE trashed_at is not null;",
