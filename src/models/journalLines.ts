@@ -23,6 +23,7 @@ interface Scope {
   styles: readonly TextStyle[];
   isDropped: boolean;
   isPreformatted: boolean;
+  isInsideLine: boolean;
   /** The nearest list. `nextNumber` is set when its items must spell out their numbers. */
   list: { kind: LineKind; hasCheckboxes: boolean; nextNumber: number | null };
   address: string | null;
@@ -57,6 +58,7 @@ const ROOT_SCOPE: Scope = {
   styles: [],
   isDropped: false,
   isPreformatted: false,
+  isInsideLine: false,
   list: { kind: 'ul', hasCheckboxes: false, nextNumber: null },
   address: null,
   firstLineIndex: 0,
@@ -71,6 +73,7 @@ function createScope(parent: Scope, name: string, attributes: Attributes): Scope
   scope.kind = HEADINGS.find((heading) => heading === name) ?? parent.kind;
   scope.isDropped ||= DROPPED_TAGS.has(name);
   scope.isPreformatted ||= name === 'pre';
+  scope.isInsideLine ||= LINE_TAGS.has(name);
   if (name === 'ul' || name === 'ol') {
     // The editors number every list from 1, which would drop the year of "1984. A good year".
     const start = /^\d+$/.test(attributes.start ?? '') ? Number(attributes.start) : 1;
@@ -95,8 +98,12 @@ function getSubstituteText({ list }: Scope, name: string, attributes: Attributes
     list.nextNumber += 1;
     return `${list.nextNumber - 1}. `;
   }
-  if (name === 'li' ? list.hasCheckboxes : name === 'input' && attributes.type === 'checkbox') {
-    return attributes.checked === undefined ? '☐ ' : '☑ ';
+  const checkbox = attributes.checked === undefined ? '☐' : '☑';
+  if (name === 'li' && list.hasCheckboxes) {
+    return `${checkbox} `;
+  }
+  if (name === 'input' && attributes.type === 'checkbox') {
+    return checkbox;
   }
   if (name === 'img') {
     const { alt = '', src = '' } = attributes;
@@ -166,8 +173,8 @@ export function parseJournalLines(html: string): JournalLine[] {
 
   /** Whitespace around a newline formats the source. Other whitespace was typed. */
   function appendFlowText(text: string): void {
-    const isBetweenBlocks = openLine === null && text.replace(WHITESPACE_PATTERN, '') === '';
-    if (isBetweenBlocks) {
+    const isBetweenBlocks = openLine === null && !scope.isInsideLine;
+    if (isBetweenBlocks && text.trim() === '') {
       return;
     }
     appendText(
