@@ -1,18 +1,5 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import type { RunningApp } from './support/launchApp';
-import { leaveApp, turnLocksOn } from './support/lockActions';
-
-function setAuthenticatorMode(app: RunningApp, mode: 'success' | 'unavailable') {
-  return app.evaluate(({ device }, nextMode) => device.authenticator.setMode(nextMode), mode);
-}
-
-/** Checks both what is drawn and what a screen reader is given. */
-async function expectNoTrace(page: Page, text: string) {
-  const root = page.locator('#root');
-  await expect(root).not.toContainText(text, { useInnerText: true });
-  expect(await root.ariaSnapshot()).not.toContain(text);
-}
+import { expectNoTrace, leaveApp, setAuthenticatorMode, turnLocksOn } from './support/lockActions';
 
 test('a locked launch mounts no screen, and opens its link after Retry', async ({
   openApp,

@@ -32,5 +32,6 @@ test.describe('beside the phone frame', () => {
     await moodWidget.getByRole('button', { name: 'Great' }).click();
 
     await expect(moodWidget).toContainText('Great');
+    await expect(page.getByText('1 to import')).toBeHidden();
   });
 });
