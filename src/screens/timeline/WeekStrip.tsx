@@ -34,8 +34,8 @@ export function WeekStrip({ selectedDate, today, onSelectDate }: WeekStripProps)
   const swipe = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    onDeactivate: ({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
+    onDeactivate: ({ canceled, translationX }) => {
+      if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE) {
         onSelectDate(addDays(selectedDate, translationX > 0 ? -7 : 7));
       }
     },
