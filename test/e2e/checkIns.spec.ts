@@ -97,3 +97,15 @@ test('deletes a check-in with Undo', async ({ openApp, page }) => {
 
   await expect(row).toBeVisible();
 });
+
+test('says so when the check-in to edit is gone', async ({ openApp, page }) => {
+  const app = await openApp();
+  await getButton(page, 'Log mood: Low').click();
+  await expect(getButton(page, 'Add details')).toBeVisible();
+  const [checkIn] = await listCheckIns(app);
+  await app.evaluate(({ services }, id) => services.checkIns.deleteCheckIn(id), checkIn?.id ?? '');
+
+  await getButton(page, 'Add details').click();
+
+  await expect(page.getByText('This check-in isn’t here')).toBeVisible();
+});

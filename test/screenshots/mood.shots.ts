@@ -42,6 +42,34 @@ test('check-in editor', async ({ openApp, page, capture }) => {
   await capture('check-in-save-failed');
 });
 
+test('one-tap check-in that is deleted before it opens', async ({ openApp, page, capture }) => {
+  const app = await openApp({ startTime: START_TIME });
+  await getButton(page, 'Log mood: Good').click();
+  await app.evaluate(async ({ services: { checkIns } }) => {
+    const checkIn = await checkIns.getLatestCheckInOn('2027-01-11');
+    await checkIns.deleteCheckIn(checkIn?.id ?? '');
+  });
+  await getButton(page, 'Add details').click();
+  await expect(page.getByText('This check-in isn’t here')).toBeVisible();
+  await capture('check-in-missing');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Log mood: Good').click();
+  await expect(getButton(page, 'Add details')).toBeVisible();
+  await capture('check-in-one-tap');
+});
+
+test('health on an unsupported phone', async ({ openApp, page, capture }) => {
+  const app = await openApp();
+  await app.evaluate(({ device, services }) => {
+    device.health.setAccess('unsupported');
+    return services.health.refreshReading();
+  });
+  await getButton(page, 'Settings').click();
+  await page.getByText('It needs Apple Health').scrollIntoViewIfNeeded();
+  await capture('health-unsupported');
+});
+
 test('timeline', async ({ openApp, page, capture }) => {
   const app = await openApp({ sampleData: 'month', startTime: START_TIME });
   await app.evaluate(async ({ device, services }) => {

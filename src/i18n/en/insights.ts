@@ -40,7 +40,7 @@ export const insights = {
     bar: '{{mood}} days: usually {{points}} effort finished, over {{days}}.',
     missingBar: '{{mood}} days: not enough yet, {{count}} of {{limit}} days.',
     progress: '{{count}} of {{limit}}',
-    footnote: 'From the past year. A small task is 1, a medium 2 and a large 3.',
+    footnote: 'Past year. Small tasks count 1, medium 2, large 3.',
   },
   feelings: {
     title: 'Feelings',

@@ -1,14 +1,16 @@
 import { curveMonotoneX, line } from 'd3-shape';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { FaceShape } from '../../components/artwork/MoodFace';
 import type { TrendPoint } from '../../models/insights/moodTrend';
 import type { InsightRange } from '../../models/insights/period';
 import { MOODS, roundToMood } from '../../models/mood';
+import { typography } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 const HEIGHT = 124;
+const AXIS_HEIGHT = 16;
 const INSET = 8;
 const FACE_SIZE = 16;
 const FACE_SCALE = FACE_SIZE / 40;
@@ -18,6 +20,8 @@ const DOT_RADII: Record<InsightRange, number> = { week: 6, month: 3.5, year: 2.5
 interface MoodChartProps {
   points: TrendPoint[];
   range: InsightRange;
+  /** Spread evenly below the chart, from its first position to its last. */
+  axisLabels: string[];
   accessibilityLabel: string;
 }
 
@@ -25,14 +29,22 @@ function getY(mood: number): number {
   return INSET + ((5 - mood) / 4) * (HEIGHT - 2 * INSET);
 }
 
-export function MoodChart({ points, range, accessibilityLabel }: MoodChartProps): ReactNode {
+export function MoodChart({
+  points,
+  range,
+  axisLabels,
+  accessibilityLabel,
+}: MoodChartProps): ReactNode {
   const { colors, moodColors } = useTheme();
   const [width, setWidth] = useState(0);
+  const height = HEIGHT + (axisLabels.length > 0 ? AXIS_HEIGHT : 0);
 
-  function getX({ position }: TrendPoint): number {
+  function getX({ position }: Pick<TrendPoint, 'position'>): number {
     return PLOT_LEFT + INSET + position * (width - PLOT_LEFT - 2 * INSET);
   }
-  const trendPath = line(getX, (point) => getY(point.smoothedMood)).curve(curveMonotoneX)(points);
+  const trendPath = line<TrendPoint>(getX, (point) => getY(point.smoothedMood)).curve(
+    curveMonotoneX,
+  )(points);
 
   return (
     <View
@@ -40,10 +52,10 @@ export function MoodChart({ points, range, accessibilityLabel }: MoodChartProps)
       role="img"
       aria-label={accessibilityLabel}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ height: HEIGHT }}
+      style={{ height }}
     >
       {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={height}>
           {MOODS.map((mood) => (
             <G key={mood}>
               <G transform={`translate(0 ${getY(mood) - FACE_SIZE / 2}) scale(${FACE_SCALE})`}>
@@ -57,6 +69,19 @@ export function MoodChart({ points, range, accessibilityLabel }: MoodChartProps)
                 stroke={colors.border}
               />
             </G>
+          ))}
+          {axisLabels.map((label, index) => (
+            <SvgText
+              key={index}
+              x={getX({ position: index / (axisLabels.length - 1) })}
+              y={height - 2}
+              textAnchor="middle"
+              fontFamily={typography.caption.fontFamily}
+              fontSize={typography.caption.fontSize}
+              fill={colors.textMuted}
+            >
+              {label}
+            </SvgText>
           ))}
           <Path
             d={trendPath ?? ''}

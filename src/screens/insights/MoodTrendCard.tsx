@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'lodash-es';
+import { maxBy, minBy, times } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { getAverageMood } from '../../models/insights/moodTotals';
 import { MIN_TREND_DAY_COUNT } from '../../models/insights/moodTrend';
 import type { InsightPeriod } from '../../models/insights/period';
 import { roundToMood } from '../../models/mood';
+import { addDays, getWeekday } from '../../models/time';
 import type { Insights } from '../../services/insights/createInsightsService';
 import { spacing } from '../../theme/tokens';
 import { InsightCard, NotEnoughData } from './InsightCard';
@@ -36,6 +37,9 @@ export function MoodTrendCard({ insights, onChangePeriod }: MoodTrendCardProps):
     period.periodsAgo === 0
       ? t('common:dates.today')
       : formatter.formatShortDate(interval.endDate, today);
+  const weekdayNames = times(7, (index) =>
+    formatter.formatWeekday(getWeekday(addDays(interval.startDate, index)), 'narrow'),
+  );
 
   return (
     <InsightCard
@@ -55,6 +59,7 @@ export function MoodTrendCard({ insights, onChangePeriod }: MoodTrendCardProps):
         <MoodChart
           points={insights.trend}
           range={period.range}
+          axisLabels={period.range === 'week' ? weekdayNames : []}
           accessibilityLabel={t('mood.summary', {
             start,
             end,

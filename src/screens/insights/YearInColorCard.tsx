@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: spacing.xs,
+    rowGap: spacing.sm,
   },
 });

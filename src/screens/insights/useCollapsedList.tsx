@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { spacing } from '../../theme/tokens';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
@@ -19,10 +21,13 @@ export function useCollapsedList<Item>(items: Item[]): CollapsedList<Item> {
       items.length > COLLAPSED_ITEM_COUNT ? (
         <Button
           label={isExpanded ? t('showFewer') : t('showAll', { count: items.length })}
-          variant="secondary"
+          variant="ghost"
+          style={styles.button}
           size="compact"
           onPress={() => setIsExpanded(!isExpanded)}
         />
       ) : null,
   };
 }
+
+const styles = StyleSheet.create({ button: { marginVertical: -spacing.sm } });

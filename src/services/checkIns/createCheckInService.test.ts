@@ -68,6 +68,15 @@ describe('logMood', () => {
     expect((await checkIns.listCheckIns(null)).items).toMatchObject([{ mood: 4 }, { mood: 2 }]);
   });
 
+  it('leaves a check-in alone once it has details', async () => {
+    const { checkIns } = await createTestApp();
+    const { id } = await checkIns.updateCheckIn(await checkIns.logMood(2), { note: 'Long day' });
+
+    await checkIns.logMood(4);
+
+    expect(await checkIns.getCheckIn(id)).toMatchObject({ mood: 2 });
+  });
+
   it('does not bring back a discarded check-in', async () => {
     const { checkIns } = await createTestApp();
     const { id } = await checkIns.logMood(2);

@@ -37,7 +37,7 @@ export interface CheckInService {
   createCheckIn(fields: NewCheckIn): Promise<CheckIn>;
   /**
    * Saves a check-in with only a mood. A second call within ten seconds is a double tap or a
-   * correction, and changes the same check-in.
+   * correction, and changes the same check-in unless that has been edited since.
    */
   logMood(mood: Mood): Promise<CheckIn>;
   /**
@@ -72,7 +72,7 @@ async function saveCheckIn(transaction: Transaction, draft: Draft<CheckIn>): Pro
 
 export function createCheckInService({ database, device }: ServiceContext): CheckInService {
   const { clock } = device;
-  let lastLoggedId: string | undefined;
+  let lastLogged: CheckIn | null = null;
 
   function insertCheckIn(transaction: Transaction, fields: NewCheckIn): Promise<CheckIn> {
     const { at = transaction.now, utcOffset = clock.getUtcOffset(at) } = fields;
@@ -81,13 +81,15 @@ export function createCheckInService({ database, device }: ServiceContext): Chec
   }
 
   async function logMood(transaction: Transaction, mood: Mood): Promise<CheckIn> {
-    const previous = lastLoggedId && (await findRecord(transaction, checkInTable, lastLoggedId));
-    const checkIn =
-      previous && Math.abs(transaction.now - previous.at) < CORRECTION_WINDOW_MS
-        ? await saveCheckIn(transaction, { ...previous, mood })
-        : await insertCheckIn(transaction, { mood });
-    lastLoggedId = checkIn.id;
-    return checkIn;
+    const previous = lastLogged && (await findRecord(transaction, checkInTable, lastLogged.id));
+    const isCorrection =
+      previous !== null &&
+      previous.updatedAt === lastLogged?.updatedAt &&
+      Math.abs(transaction.now - previous.at) < CORRECTION_WINDOW_MS;
+    lastLogged = isCorrection
+      ? await saveCheckIn(transaction, { ...previous, mood })
+      : await insertCheckIn(transaction, { mood });
+    return lastLogged;
   }
 
   return {
