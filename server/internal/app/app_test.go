@@ -85,12 +85,7 @@ func TestShutdown_FinishesPushInFlight(t *testing.T) {
 		assert.NoError(t, err)
 		pushStatus <- response.Status
 	}()
-	servertest.WaitUntil(t, "the push waits for the lock", func() bool {
-		var isWaiting bool
-		query := `SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`
-		require.NoError(t, deployment.DB.Raw(query).Scan(&isWaiting).Error)
-		return isWaiting
-	})
+	deployment.WaitForBlockedQueries(1)
 
 	go server.Stop()
 	deployment.WaitForLog("shutting down")

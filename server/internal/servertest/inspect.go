@@ -52,6 +52,17 @@ func (d *Deployment) WaitForSubscribers(instanceCount int64) {
 	})
 }
 
+// WaitForBlockedQueries waits until queryCount queries on the database wait for a lock.
+func (d *Deployment) WaitForBlockedQueries(queryCount int) {
+	d.t.Helper()
+	WaitUntil(d.t, "the queries wait for a lock", func() bool {
+		var blockedCount int
+		query := `SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+		require.NoError(d.t, d.DB.Raw(query).Scan(&blockedCount).Error)
+		return blockedCount == queryCount
+	})
+}
+
 // GetInspector returns an inspector for the queue named Namespace.
 func (d *Deployment) GetInspector() *asynq.Inspector {
 	return asynq.NewInspectorFromRedisClient(d.Redis)
