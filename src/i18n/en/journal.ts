@@ -34,7 +34,7 @@ export const journal = {
       'The limit is {{limit}} characters, including formatting. Move some text to a new entry.',
     saveFailed: 'Couldn’t save your latest changes',
     saveFailedDetail: 'Your text is still here. Check that your phone has free space.',
-    outdated: 'This entry was changed elsewhere',
+    outdated: 'Changed elsewhere',
     showLatest: 'Show latest',
     unavailableTitle: 'This entry isn’t here',
     unavailableMessage: 'It was deleted, or it isn’t on this phone.',

@@ -1,11 +1,20 @@
 import { isEqual } from 'lodash-es';
-import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EnrichedTextInput,
   type EnrichedTextInputInstance,
   type TextShortcut,
 } from 'react-native-enriched-html';
+import { useOverlayState } from '../../../components/overlay/overlayStore';
 import { toEditorHtml } from '../../../models/journalHtml';
 import { useTheme } from '../../../theme/useTheme';
 import { FormatToolbar, listActiveFormats, type Format } from './FormatToolbar';
@@ -46,6 +55,16 @@ export const BodyInput = memo(function BodyInput({
   const hasBeenFocusedRef = useRef(hasInitialFocus);
   const [activeFormats, setActiveFormats] = useState<Format['name'][]>([]);
 
+  const [isEditing, setIsEditing] = useState(hasInitialFocus);
+  const isSheetOpen = useOverlayState((state) => state.sheetIds.length > 0);
+
+  // A sheet calls `Keyboard.dismiss`, which blurs only a TextInput.
+  useEffect(() => {
+    if (isSheetOpen) {
+      inputRef.current?.blur();
+    }
+  }, [isSheetOpen]);
+
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   function toggleFormat({ command }: Format): void {
@@ -72,6 +91,7 @@ export const BodyInput = memo(function BodyInput({
         style={{ ...textStyle, flex: 1, paddingHorizontal: gutter, paddingBottom: spacing.lg }}
         onFocus={() => {
           hasBeenFocusedRef.current = true;
+          setIsEditing(true);
         }}
         onChangeHtml={({ nativeEvent }) => {
           if (hasBeenFocusedRef.current) {
@@ -83,7 +103,7 @@ export const BodyInput = memo(function BodyInput({
           setActiveFormats((previous) => (isEqual(previous, formats) ? previous : formats));
         }}
       />
-      <FormatToolbar activeFormats={activeFormats} onToggle={toggleFormat} />
+      <FormatToolbar activeFormats={isEditing ? activeFormats : []} onToggle={toggleFormat} />
     </>
   );
 });

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { JournalEntry } from '../../../models/journalEntry';
 import type { EntryEditor } from '../../../services/journal/createEntryEditor';
+import { radii, spacing } from '../../../theme/tokens';
 import { COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { BodyInput, type BodyInputHandle } from './BodyInput';
 import { EntryActionsSheet } from './EntryActionsSheet';
@@ -28,7 +29,12 @@ function SavedLabel({ editor }: { editor: EntryEditor }): ReactNode {
   const isSaved = useStore(editor.store, (state) => state.isStored && !state.hasUnsavedChanges);
   return (
     isSaved && (
-      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text
+        variant="secondary"
+        tone="muted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.savedLabel}
+      >
         {t('editor.saved')}
       </Text>
     )
@@ -70,7 +76,12 @@ export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode 
             isDisabled={!isStored}
             onPress={() => setOpenSheet('actions')}
           />
-          <Button size="compact" label={t('common:done')} onPress={closeScreen} />
+          <Button
+            size="compact"
+            label={t('common:done')}
+            onPress={closeScreen}
+            style={styles.doneButton}
+          />
         </>
       }
     >
@@ -105,3 +116,8 @@ export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode 
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  savedLabel: { paddingRight: spacing.xs },
+  doneButton: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
+});

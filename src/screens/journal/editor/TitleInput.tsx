@@ -51,7 +51,8 @@ export function TitleInput({ editor, onSubmit }: TitleInputProps): ReactNode {
           submitBehavior="submit"
           onSubmitEditing={onSubmit}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={[StyleSheet.absoluteFill, styles.input]}
+          hitSlop={spacing.sm}
+          style={styles.input}
         />
       </View>
       {title.trim().length > MAX_ENTRY_TITLE_LENGTH && (
@@ -65,8 +66,8 @@ export function TitleInput({ editor, onSubmit }: TitleInputProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xs },
+  container: { paddingVertical: spacing.xs },
   field: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   sizer: { opacity: 0, letterSpacing: 0 },
-  input: { paddingVertical: spacing.sm },
+  input: { position: 'absolute', top: spacing.sm, bottom: spacing.sm, left: 0, right: 0 },
 });
