@@ -153,7 +153,10 @@ describe('listTasks', () => {
     expect(plans.length).toBeGreaterThan(DUE_TASKS.length);
     expect(
       plans.filter(
-        (plan) => !/^\w+ tasks USING INDEX tasks_(?:open_by_due|by_completion)[^;]*$/.test(plan),
+        (plan) =>
+          !/^\w+ tasks USING INDEX tasks_(?:open_by_due|by_completion|done_search)[^;]*$/.test(
+            plan,
+          ),
       ),
     ).toEqual([]);
   });

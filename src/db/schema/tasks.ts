@@ -40,6 +40,10 @@ export const tasks = sqliteTable(
     index('tasks_open_repeating')
       .on(table.id)
       .where(sql`deleted_at is null and status = 'open' and recurrence is not null`),
+    // Lets a search scan the completed tasks without reading their rows.
+    index('tasks_done_search')
+      .on(table.completedDate, table.completedAt, table.id, table.searchText)
+      .where(sql`deleted_at is null and status = 'done'`),
     index('tasks_by_completion')
       .on(table.completedDate, table.completedAt, table.id, table.effort)
       .where(sql`deleted_at is null and status = 'done'`),
