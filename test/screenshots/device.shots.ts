@@ -33,6 +33,12 @@ test('lock screens', async ({ openApp, page, capture }) => {
   await expect(page.getByText('Your journal is locked')).toBeVisible();
   await capture('lock-journal');
 
+  await page.getByRole('button', { name: 'Quick add' }).click();
+  await page.getByRole('button', { name: 'Write' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Close' })).toBeVisible();
+  await capture('lock-journal-editor');
+
   await app.evaluate(({ device }) => device.authenticator.setMode('unavailable'));
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('The lock is off')).toBeVisible();
