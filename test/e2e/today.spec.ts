@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '../../src/models/time';
 import { expect, test } from './support/fixtures';
+import type { RunningApp } from './support/launchApp';
 import { addToPlan, createTasks, expectPlanTitles, pressButton, TODAY } from './support/plan';
 
 const THREE_TASKS = [{ title: 'First' }, { title: 'Second' }, { title: 'Third' }];
@@ -20,6 +21,12 @@ async function liftRow(page: Page, target: Locator, otherTitle: string) {
   await expect(
     page.locator('[style*="opacity: 0.6"]').filter({ hasText: otherTitle }),
   ).toBeVisible();
+}
+
+async function expectFirstStoredTitle(app: RunningApp, title: string) {
+  await expect
+    .poll(() => app.evaluate(({ services }, date) => services.plans.listEntries(date), TODAY))
+    .toMatchObject([{ task: { title } }, {}, {}]);
 }
 
 test('moves a completed task to the end, and back when it is unchecked', async ({
@@ -46,22 +53,27 @@ test('reorders with a long press and a drag, and keeps the order', async ({ open
   await expectPlanTitles(page, ['Third', 'First', 'Second']);
   await page.mouse.up();
 
-  await expect
-    .poll(() => app.evaluate(({ services }, date) => services.plans.listEntries(date), TODAY))
-    .toMatchObject([{ task: { title: 'Third' } }, {}, {}]);
+  await expectFirstStoredTitle(app, 'Third');
   await expect(page.getByText('Three to go')).toBeVisible();
   await app.restart();
   await expectPlanTitles(page, ['Third', 'First', 'Second']);
 });
 
 test('reorders with a handle and with the menu while editing', async ({ openApp, page }) => {
-  const [firstId] = await createTasks(await openApp(), THREE_TASKS, TODAY);
+  const app = await openApp();
+  const [firstId] = await createTasks(app, THREE_TASKS, TODAY);
   await pressButton(page, 'Edit');
   const handle = page.getByTestId(`drag-handle-${firstId}`);
 
   await liftRow(page, handle, 'Third');
   await dragBy(page, handle, { y: 58 });
+  const getRowTop = async (name: string) =>
+    (await page.getByRole('button', { name, exact: true }).boundingBox())?.y ?? NaN;
+  await expect
+    .poll(async () => (await getRowTop('First')) - (await getRowTop('Second')))
+    .toBeGreaterThan(50);
   await page.mouse.up();
+  await expectFirstStoredTitle(app, 'Second');
   await pressButton(page, 'Third');
   await pressButton(page, 'Move to top');
   await pressButton(page, 'Done');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SunArc } from '../../components/artwork/SunArc';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -11,6 +11,9 @@ import { EffortTotal, EffortWarning } from './EffortTotal';
 import { LatestCheckInChip } from './LatestCheckInChip';
 import { usePlanEntries } from './usePlanEntries';
 
+// With less width than this, scaled by the text size, the texts wrap below the arc.
+const MIN_TEXT_WIDTH = 116;
+
 interface ProgressCardProps {
   date: CalendarDate;
   today: CalendarDate;
@@ -19,6 +22,7 @@ interface ProgressCardProps {
 export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('today');
+  const { fontScale } = useWindowDimensions();
   const { data: entries } = usePlanEntries(date);
   if (entries === undefined) {
     return (
@@ -52,7 +56,7 @@ export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
           totalCount={totalCount}
           accessibilityLabel={t('progress.label', { completedCount, totalCount })}
         />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="headline">{getHeadline()}</Text>
           <EffortTotal points={effortPoints} />
           <LatestCheckInChip date={date} />

@@ -52,15 +52,16 @@ it('re-renders only the row and the totals when a task is completed', async () =
   expect(renderedTexts).toEqual(new Set(['Call bank', '1/3', 'Two to go', 'Effort 3 of 10']));
 });
 
-it('reorders the plan with an accessibility action', async () => {
+it('reorders the plan with accessibility actions in quick succession', async () => {
   const app = await createTestApp();
   await planTasks(app, ['First', 'Second', 'Third']);
   await renderToday(app);
 
   triggerAccessibilityAction(/^Third/, 'moveUp');
+  triggerAccessibilityAction(/^Third/, 'moveUp');
 
   await waitFor(async () =>
-    expect(await listPlannedTitles(app)).toEqual(['First', 'Third', 'Second']),
+    expect(await listPlannedTitles(app)).toEqual(['Third', 'First', 'Second']),
   );
 });
 

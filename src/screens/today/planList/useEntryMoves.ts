@@ -2,11 +2,11 @@ import { clamp } from 'lodash-es';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type AccessibilityActionInfo } from 'react-native';
-import { isEntryDone, type PlanEntry } from '../../../models/plan';
+import { isEntryDone, reorderItems, type PlanEntry } from '../../../models/plan';
 
 const MOVE_OFFSETS = { moveToTop: -Infinity, moveUp: -1, moveDown: 1 } as const;
 
-export type MoveName = keyof typeof MOVE_OFFSETS;
+type MoveName = keyof typeof MOVE_OFFSETS;
 export type MoveEntry = (taskId: string, move: MoveName) => void;
 
 export const MOVE_NAMES = Object.keys(MOVE_OFFSETS) as MoveName[];
@@ -41,6 +41,8 @@ export function useMoveEntry(
       const toIndex = clamp(fromIndex + MOVE_OFFSETS[move], 0, taskIds.length - 1);
       taskIds.splice(fromIndex, 1);
       taskIds.splice(toIndex, 0, taskId);
+      // A second move can arrive before the saved order is read back.
+      entriesRef.current = reorderItems(entriesRef.current, taskIds);
       onReorder(taskIds);
       AccessibilityInfo.announceForAccessibility(
         t('plan.moved', { position: toIndex + 1, total: taskIds.length }),
