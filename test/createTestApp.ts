@@ -7,6 +7,7 @@ import { createMemorySqlDriver } from '../dev/sqlite/createMemorySqlDriver';
 import { createServices, type Services } from '../src/createServices';
 import type { RecordTable } from '../src/db/RecordTable';
 import { queueRows } from '../src/db/repositories/recordRepository';
+import type { SqlDriver } from '../src/device/SqlDriver';
 import type { SyncedRecord } from '../src/models/record';
 import { START_TIME } from './builders';
 
@@ -21,9 +22,24 @@ export interface TestApp extends Services {
 
 const runningApps = new Set<Services>();
 
+/** Terminating it acts as the end of a process: it rolls back, and no later statement returns. */
+function openConnection(driver: SqlDriver): SqlDriver & { terminate(): Promise<unknown> } {
+  let isTerminated = false;
+  return {
+    execute: (sql, params) =>
+      isTerminated ? new Promise(() => undefined) : driver.execute(sql, params),
+    terminate() {
+      isTerminated = true;
+      // The rollback fails when no transaction is open.
+      return driver.execute('rollback', []).catch(() => undefined);
+    },
+  };
+}
+
 export async function createTestApp(options: Partial<FakeDeviceOptions> = {}): Promise<TestApp> {
   const sqlDriver = options.sqlDriver ?? (await createMemorySqlDriver());
-  const device = createFakeDevice({ startTime: START_TIME, ...options, sqlDriver });
+  const connection = openConnection(sqlDriver);
+  const device = createFakeDevice({ startTime: START_TIME, ...options, sqlDriver: connection });
   const services = createServices(device);
   runningApps.add(services);
   await services.startup.waitUntilSettled();
@@ -43,8 +59,7 @@ export async function createTestApp(options: Partial<FakeDeviceOptions> = {}): P
       }),
     async restart() {
       services.startup.stop();
-      // The next instance shares the connection, so no transaction may be open on it.
-      await services.database.runTransaction(() => Promise.resolve());
+      await connection.terminate();
       return createTestApp({ ...options, sqlDriver, storage: device.storage });
     },
   };
