@@ -123,6 +123,7 @@ test('timeline and insights without data', async ({ openApp, page, capture }) =>
 });
 
 test('insights', async ({ openApp, page, capture }) => {
+  test.slow(true, 'loads ten years of sample data');
   await openApp({ sampleData: 'tenYears', startTime: START_TIME });
   await openInsights(page);
   await capture('insights');

@@ -12,6 +12,7 @@ import { useMoodNames } from '../../hooks/useMoodNames';
 import { useServices } from '../../hooks/useServices';
 import { MOODS, type Mood } from '../../models/mood';
 import { createStyles } from '../../theme/createStyles';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 /** One tap on a face saves a check-in. */
 export function QuickMoodRow({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -53,7 +54,12 @@ export function QuickMoodRow({ style }: { style?: StyleProp<ViewStyle> }): React
         ))}
       </View>
       <Pressable onPress={() => navigation.navigate('CheckInEditor')} style={styles.link}>
-        <Text variant="secondaryStrong" tone="primary">
+        <Text
+          variant="secondaryStrong"
+          tone="primary"
+          align="right"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {t('checkIn')}
         </Text>
       </Pressable>
@@ -64,11 +70,11 @@ export function QuickMoodRow({ style }: { style?: StyleProp<ViewStyle> }): React
 const useStyles = createStyles(({ gutter, sizes, spacing }) => ({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingVertical: 7,
-    paddingHorizontal: gutter < spacing.xl ? spacing.xs : 11,
+    // On the narrowest phones, five touch targets and the link need the card's padding.
+    paddingLeft: gutter < spacing.xl ? 2 : 11,
+    paddingRight: gutter < spacing.xl ? 7 : spacing.lg,
   },
   faces: { flexDirection: 'row', gap: gutter < spacing.xl ? 0 : 2 },
   face: {
@@ -77,5 +83,5 @@ const useStyles = createStyles(({ gutter, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingRight: spacing.xs },
+  link: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 }));
