@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { checkRecordCount, ImportError } from '../imports/ImportError';
+import {
+  addRecord,
+  createParsedImport,
+  type ParsedImport,
+  type Steps,
+} from '../imports/ParsedImport';
+import type { Instant } from '../time';
+import { COLLECTION_NAMES } from './RecordSet';
+
+const BACKUP_FORMAT = 'evenlark-backup';
+/** Increase it when an older app would lose or misread a field, and keep reading the old versions. */
+const BACKUP_VERSION = 1;
+
+/** What every version shares, so that a newer file is recognised and refused by name. */
+export const backupEnvelopeSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().positive(),
+  records: z.unknown().optional(),
+});
+
+const collectionsSchema = z.partialRecord(z.enum(COLLECTION_NAMES), z.array(z.unknown()));
+
+/** Returns the text up to the first member of `records`. */
+export function formatBackupStart(exportedAt: Instant): string {
+  return `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":${exportedAt},"records":{`;
+}
+
+export function* parseBackup(envelope: z.infer<typeof backupEnvelopeSchema>): Steps<ParsedImport> {
+  if (envelope.version > BACKUP_VERSION) {
+    throw new ImportError('newerBackup');
+  }
+  const collections = collectionsSchema.safeParse(envelope.records).data;
+  if (collections === undefined) {
+    throw new ImportError('damagedJson');
+  }
+  const totalCount = Object.values(collections).reduce((total, list) => total + list.length, 0);
+  checkRecordCount(totalCount);
+
+  const parsed = createParsedImport('backup');
+  let readCount = 0;
+  for (const name of COLLECTION_NAMES) {
+    for (const [index, candidate] of (collections[name] ?? []).entries()) {
+      addRecord(parsed, name, candidate, { itemNumber: index + 1 });
+      readCount += 1;
+      yield readCount / totalCount;
+    }
+  }
+  return parsed;
+}

@@ -1,0 +1,101 @@
+import { chunk, keyBy, pick } from 'lodash-es';
+import type { Reader } from '../../db/createDatabase';
+import { listCategories } from '../../db/repositories/categoryRepository';
+import { findRecords } from '../../db/repositories/recordRepository';
+import { COLLECTION_TABLES, listRecordIds } from '../../db/repositories/transferRepository';
+import { createFormatter } from '../../i18n/createFormatter';
+import { formatBackupStart } from '../../models/backup/backupFile';
+import {
+  CHECK_IN_COLUMNS,
+  formatCsvHeader,
+  formatCsvRows,
+  TASK_COLUMNS,
+  toCheckInCells,
+  toTaskCells,
+} from '../../models/backup/csvExport';
+import { formatEntryAsMarkdown } from '../../models/backup/markdownExport';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordSet,
+} from '../../models/backup/RecordSet';
+import { toWallTime } from '../../models/time';
+import type { ServiceContext } from '../ServiceContext';
+
+const RECORDS_PER_PAGE = 200;
+
+export interface ExportChunk {
+  text: string;
+  recordCount: number;
+}
+
+export type ExportStream = AsyncGenerator<ExportChunk, void, void>;
+
+/** Yields the live records in non-empty pages, oldest first. Only their ids are all in memory. */
+async function* readPages<Name extends CollectionName>(
+  reader: Reader,
+  name: Name,
+): AsyncGenerator<RecordSet[Name], void, void> {
+  for (const ids of chunk(await listRecordIds(reader, name), RECORDS_PER_PAGE)) {
+    const recordsById = keyBy(await findRecords(reader, COLLECTION_TABLES[name], ids), 'id');
+    const records = ids.flatMap((id) => recordsById[id] ?? []);
+    if (records.length > 0) {
+      yield records as unknown as RecordSet[Name];
+    }
+  }
+}
+
+/** One record a line, so that the file can be read and compared with text tools. */
+export async function* streamBackup({ database, device }: ServiceContext): ExportStream {
+  yield { text: formatBackupStart(device.clock.getTime()), recordCount: 0 };
+  for (const [index, name] of COLLECTION_NAMES.entries()) {
+    const { emptyContent } = COLLECTION_TABLES[name];
+    // Omits the local and derived columns without validating, so that no row can block a backup.
+    const fields = ['id', 'updatedAt', 'deletedAt', ...Object.keys(emptyContent)];
+    let separator = '\n';
+    yield { text: `${index === 0 ? '' : ','}\n"${name}":[`, recordCount: 0 };
+    for await (const records of readPages(database, name)) {
+      const lines = records.map((record) => JSON.stringify(pick(record, fields)));
+      yield { text: separator + lines.join(',\n'), recordCount: records.length };
+      separator = ',\n';
+    }
+    yield { text: '\n]', recordCount: 0 };
+  }
+  yield { text: '\n}}\n', recordCount: 0 };
+}
+
+export async function* streamJournal({ database, device, i18n }: ServiceContext): ExportStream {
+  const formatter = createFormatter(device.locale, i18n.t);
+  yield { text: `# ${i18n.t('dataTransfer:export.journal.name')}\n\n`, recordCount: 0 };
+  for await (const entries of readPages(database, 'journalEntries')) {
+    const texts = entries.map((entry) => {
+      const { date, minuteOfDay } = toWallTime(entry.writtenAt, entry.utcOffset);
+      return formatEntryAsMarkdown(
+        entry,
+        `${formatter.formatLongDate(date)}, ${formatter.formatTime(minuteOfDay)}`,
+      );
+    });
+    yield { text: texts.join(''), recordCount: entries.length };
+  }
+}
+
+export async function* streamTasks({ database, device }: ServiceContext): ExportStream {
+  const categoriesById = keyBy(await listCategories(database), 'id');
+  yield { text: formatCsvHeader(TASK_COLUMNS), recordCount: 0 };
+  for await (const tasks of readPages(database, 'tasks')) {
+    const rows = tasks.map((task) =>
+      toTaskCells(task, categoriesById[task.categoryId ?? '']?.name ?? '', device.clock),
+    );
+    yield { text: formatCsvRows(rows), recordCount: rows.length };
+  }
+}
+
+export async function* streamCheckIns({ database, i18n }: ServiceContext): ExportStream {
+  yield { text: formatCsvHeader(CHECK_IN_COLUMNS), recordCount: 0 };
+  for await (const checkIns of readPages(database, 'checkIns')) {
+    const rows = checkIns.map((checkIn) =>
+      toCheckInCells(checkIn, i18n.t(`moods.${checkIn.mood}`)),
+    );
+    yield { text: formatCsvRows(rows), recordCount: rows.length };
+  }
+}
