@@ -56,7 +56,7 @@ export function parseDateCell(cell: string): DateReadings {
     .replace(TIME_SUFFIX_PATTERN, '')
     .replace(/(\d)(?:st|nd|rd|th)\b/, '$1');
   const [, first, second, year] = YEAR_LAST_PATTERN.exec(text) ?? [];
-  let date: CalendarDate | null = null;
+  let date: CalendarDate | null;
   if (first !== undefined && second !== undefined && year !== undefined) {
     const dayFirst = buildDate(year, second, first);
     const monthFirst = buildDate(year, first, second);

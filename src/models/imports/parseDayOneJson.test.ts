@@ -18,6 +18,15 @@ it.each([
   ]);
 });
 
+it.each(['2025-06-14 08:15:00Z', '2025-06-14T10:15:00+0200'])(
+  'reads the timestamp %s',
+  (creationDate) => {
+    expect(parseEntry({ creationDate }).records.journalEntries).toMatchObject([
+      { writtenAt: Date.UTC(2025, 5, 14, 8, 15) },
+    ]);
+  },
+);
+
 it('reports an unknown zone and uses that of the device', () => {
   expect(parseEntry({ timeZone: 'Mars/Gale' })).toMatchObject({
     records: { journalEntries: [{ utcOffset: 60 }] },

@@ -23,9 +23,22 @@ export const dayOneExportSchema = z.object({ entries: z.array(z.unknown()) });
 
 const mediaListSchema = z.array(z.unknown()).catch([]);
 
+/** Also accepts a space before the time, and an offset without a colon. */
+const timestampSchema = z
+  .string()
+  .transform((text) =>
+    text
+      .trim()
+      .replace(' ', 'T')
+      .replace(/ ?([+-]\d\d):?(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => Date.parse(text))
+  .pipe(instantSchema);
+
 const entrySchema = z.object({
   uuid: z.string().nullish(),
-  creationDate: z.iso.datetime({ offset: true }).transform(Date.parse).pipe(instantSchema),
+  creationDate: timestampSchema,
   timeZone: z.string().nullish(),
   text: z.string().nullish(),
   tags: z.array(z.coerce.string()).nullish(),
