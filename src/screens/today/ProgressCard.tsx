@@ -13,6 +13,9 @@ import { usePlanEntries } from './usePlanEntries';
 
 // With less width than this, scaled by the text size, the texts wrap below the arc.
 const MIN_TEXT_WIDTH = 116;
+// In a narrow window a smaller arc leaves room for the check-in chip's time.
+const NARROW_WINDOW_WIDTH = 360;
+const NARROW_ARC_WIDTH = 100;
 
 interface ProgressCardProps {
   date: CalendarDate;
@@ -22,7 +25,7 @@ interface ProgressCardProps {
 export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('today');
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const { data: entries } = usePlanEntries(date);
   if (entries === undefined) {
     return (
@@ -52,6 +55,7 @@ export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
     <>
       <Card variant="tint" style={styles.card}>
         <SunArc
+          width={width < NARROW_WINDOW_WIDTH ? NARROW_ARC_WIDTH : undefined}
           completedCount={completedCount}
           totalCount={totalCount}
           accessibilityLabel={t('progress.label', { completedCount, totalCount })}
