@@ -49,7 +49,7 @@ test('keeps the text while the disk is full, and saves it once', async ({ openAp
   await page.keyboard.type('Still here');
   await getButton(page, 'Done').click();
   await getButton(page, 'Keep editing').click();
-  await expect(page.getByText('Couldn’t save your latest changes')).toBeVisible();
+  await expect(page.getByText('Your text is still here.')).toBeVisible();
   await app.evaluate(({ device }) => device.sqlDriver.setDiskFull(false));
   await getButton(page, 'Retry').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();

@@ -32,8 +32,8 @@ export const journal = {
     bodyTooLong: 'This entry is too long to save',
     bodyTooLongDetail:
       'The limit is {{limit}} characters, including formatting. Move some text to a new entry.',
-    saveFailed: 'Couldn’t save your latest changes',
-    saveFailedDetail: 'Your text is still here. Check that your phone has free space.',
+    saveFailed: 'Couldn’t save',
+    saveFailedDetail: 'Your text is still here. Is your phone full?',
     outdated: 'Changed elsewhere',
     showLatest: 'Show latest',
     unavailableTitle: 'This entry isn’t here',
@@ -81,9 +81,9 @@ export const journal = {
     deleteMessage: 'This text will be gone for good. The entry itself doesn’t change.',
     emptyTitle: 'No earlier versions',
     emptyMessage: 'If sync or a large deletion replaces your text, it’s kept here on this phone.',
-    conflictNotice: 'Another device replaced an edit you made here',
-    staleNotice: 'Your edit replaced a change made elsewhere',
-    noticeDetail: 'That text is kept under Earlier versions.',
+    conflictNotice: 'Sync replaced your edit',
+    staleNotice: 'You replaced a newer edit',
+    noticeDetail: 'That text is kept.',
     causes: {
       sync: 'Before a change from another device',
       syncConflict: 'Your edit, replaced before it was sent',
