@@ -48,6 +48,7 @@ div[aria-hidden='true'][style*='display: none'] {
 }
 
 /* A phone has no Tab key and no page search, which would both reach the content under a lock. */
+[data-testid='tab-content'][aria-hidden='true'],
 [data-testid='lock-gate-content'][aria-hidden='true'] {
   visibility: hidden;
 }
