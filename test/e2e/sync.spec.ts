@@ -3,6 +3,8 @@ import { EMAIL, signIn } from './support/signIn';
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 const getHeading = (page, name) => page.getByRole('heading', { name });
+const countTasks = (app) =>
+  app.evaluate(async ({ services }) => (await services.sync.countLocalRecords()).tasks);
 
 async function verifyEmail(page, server) {
   await page.getByRole('textbox', { name: 'Email' }).fill(EMAIL);
@@ -106,7 +108,7 @@ test('deleting the account keeps this phone’s data', async ({ openApp, page, s
   await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
 
   await expect(page.getByRole('button', { name: 'Sign in to sync' })).toBeVisible();
-  expect(await app.evaluate(({ services }) => services.tasks.listOpenTaskIds({}))).toHaveLength(1);
+  expect(await countTasks(app)).toBe(1);
 });
 
 test('deleting all data returns to onboarding', async ({ openApp, page }) => {
@@ -120,7 +122,7 @@ test('deleting all data returns to onboarding', async ({ openApp, page }) => {
 
   await expect(page.getByRole('button', { name: 'I already use Evenlark' })).toBeVisible();
   await app.restart();
-  expect(await app.evaluate(({ services }) => services.tasks.listOpenTaskIds({}))).toEqual([]);
+  expect(await countTasks(app)).toBe(0);
 });
 
 test('with sync off, the app sends no request', async ({ openApp, page }) => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FakeDeviceOptions } from '../../dev/fakes/createFakeDevice';
+import { createMemorySqlDriver } from '../../dev/sqlite/createMemorySqlDriver';
+import type { SqlDriver } from '../../src/device/SqlDriver';
 import type { SignInFlow } from '../../src/services/sync/createSignInFlow';
 import type { SyncToggles } from '../../src/store/syncSettings';
 import { createTestApp, type TestApp } from '../createTestApp';
@@ -13,7 +15,7 @@ export interface SyncDevice extends TestApp {
   restart(): Promise<SyncDevice>;
 }
 
-export interface DeviceOptions extends Partial<FakeDeviceOptions> {
+export interface DeviceOptions extends Partial<Omit<FakeDeviceOptions, 'sqlDriver'>> {
   forwardsWebSockets?: boolean;
 }
 
@@ -47,24 +49,55 @@ export async function syncInOrder(...devices: TestApp[]): Promise<void> {
   }
 }
 
+/** Terminating it acts as the end of a process: it rolls back, and no later statement returns. */
+function openConnection(driver: SqlDriver): SqlDriver & { terminate(): Promise<unknown> } {
+  let isTerminated = false;
+  return {
+    execute: (sql, params) =>
+      isTerminated ? new Promise(() => undefined) : driver.execute(sql, params),
+    terminate() {
+      isTerminated = true;
+      // The rollback fails when no transaction is open.
+      return driver.execute('rollback', []).catch(() => undefined);
+    },
+  };
+}
+
 export function createSyncNetwork(server: SyncServer): SyncNetwork {
   const email = `${randomUUID()}@example.com`;
   const apps: TestApp[] = [];
   const proxies: FaultProxy[] = [];
   let keyText: string | undefined;
 
-  function attachProxy(app: TestApp, proxy: FaultProxy): SyncDevice {
+  async function launchApp(
+    proxy: FaultProxy,
+    sqlDriver: SqlDriver,
+    options: DeviceOptions,
+  ): Promise<SyncDevice> {
+    const connection = openConnection(sqlDriver);
+    const app = await createTestApp({ ...options, sqlDriver: connection });
     apps.push(app);
-    return { ...app, proxy, restart: async () => attachProxy(await app.restart(), proxy) };
+    return {
+      ...app,
+      proxy,
+      async restart() {
+        app.startup.stop();
+        await connection.terminate();
+        return launchApp(proxy, sqlDriver, { ...options, storage: app.device.storage });
+      },
+    };
   }
 
   async function createDevice(options: DeviceOptions = {}): Promise<SyncDevice> {
     const proxy = await startFaultProxy(server.url, options);
     proxies.push(proxy);
     const configuration = { syncServerUrl: proxy.url, ...options.configuration };
-    const app = await createTestApp({ ...options, configuration });
+    const app = await launchApp(proxy, await createMemorySqlDriver(), {
+      ...options,
+      configuration,
+    });
     await app.sync.syncNow();
-    return attachProxy(app, proxy);
+    return app;
   }
 
   async function verifyEmail(device: SyncDevice, address: string = email): Promise<SignInFlow> {

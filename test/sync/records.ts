@@ -1,6 +1,7 @@
 import type { RecordTable, Stored } from '../../src/db/RecordTable';
 import { deleteRecords, findRows, saveRecords } from '../../src/db/repositories/recordRepository';
 import { journalVersions } from '../../src/db/schema/journal';
+import { isOpenTask, tasks } from '../../src/db/schema/tasks';
 import type { Draft, SyncedRecord } from '../../src/models/record';
 import type { TestApp } from '../createTestApp';
 
@@ -31,4 +32,9 @@ export function listEarlierVersions(
   app: TestApp,
 ): Promise<(typeof journalVersions.$inferSelect)[]> {
   return app.database.orm.select().from(journalVersions);
+}
+
+export async function listOpenTaskIds(app: TestApp): Promise<string[]> {
+  const rows = await app.database.orm.select({ id: tasks.id }).from(tasks).where(isOpenTask);
+  return rows.map((row) => row.id);
 }

@@ -22,6 +22,10 @@ export async function getLatestRevision(reader: Reader): Promise<number> {
   return counter?.revision ?? 0;
 }
 
+/**
+ * Repairs a database that is older than the acknowledged revisions. Any of its rows may hold an edit
+ * whose revision counts as acknowledged, so all are queued again.
+ */
 export async function raiseRevisionCounter(
   transaction: Transaction,
   minRevision: number,
@@ -29,6 +33,7 @@ export async function raiseRevisionCounter(
   const missingCount = minRevision - (await getLatestRevision(transaction));
   if (missingCount > 0) {
     await reserveRevisions(transaction, missingCount);
+    await requeueAllRows(transaction, () => minRevision);
   }
 }
 

@@ -65,12 +65,14 @@ export function createSyncService(context: ServiceContext & { locks: LockService
   }));
   let activity = IDLE_ACTIVITY;
   let engine: SyncEngine | null = null;
-  let initialization = Promise.resolve();
 
   function getPauseReason(): PauseReason | null {
     const { isLoaded, credentials } = sessions.getState();
-    if (!isLoaded || listEnabledTypes(settings.getState()).length === 0) {
+    if (listEnabledTypes(settings.getState()).length === 0) {
       return null;
+    }
+    if (!isLoaded) {
+      return activity.failure;
     }
     if (credentials === null) {
       return 'signedOut';
@@ -82,6 +84,10 @@ export function createSyncService(context: ServiceContext & { locks: LockService
     activity = { ...activity, ...change };
     const { isSyncing, progress } = activity;
     store.setState({ isSyncing, progress, pauseReason: getPauseReason() });
+  }
+
+  function reportStorageFailure(): void {
+    publishActivity({ ...IDLE_ACTIVITY, failure: 'storage' });
   }
 
   function stopEngine(): void {
@@ -101,11 +107,7 @@ export function createSyncService(context: ServiceContext & { locks: LockService
         types,
         queue,
         onActivity: publishActivity,
-        onUnauthorized() {
-          sessions
-            .endSession()
-            .catch(() => publishActivity({ ...IDLE_ACTIVITY, failure: 'storage' }));
-        },
+        onUnauthorized: () => void sessions.endSession().catch(reportStorageFailure),
       });
     }
   }
@@ -116,15 +118,15 @@ export function createSyncService(context: ServiceContext & { locks: LockService
     await sessions.load();
   }
 
-  /** A failure, such as a keychain that is still locked, is retried on the next foreground. */
-  function initializeIfSignedOut(): void {
+  /** A failure, such as a locked keychain, is retried on foreground and by `syncNow`. */
+  async function initializeIfSignedOut(): Promise<void> {
     if (sessions.getState().credentials === null) {
-      initialization = initialize().catch(() => undefined);
+      await initialize().catch(reportStorageFailure);
     }
   }
 
   function start(): Unsubscribe {
-    initializeIfSignedOut();
+    void initializeIfSignedOut();
     return combineSubscriptions([
       sessions.subscribe((state) => {
         store.setState({ account: describeAccount(state) });
@@ -136,7 +138,7 @@ export function createSyncService(context: ServiceContext & { locks: LockService
         }
       }),
       device.networkMonitor.subscribe(restartEngine),
-      subscribeToForeground(device.lifecycle, initializeIfSignedOut),
+      subscribeToForeground(device.lifecycle, () => void initializeIfSignedOut()),
       stopEngine,
     ]);
   }
@@ -158,7 +160,7 @@ export function createSyncService(context: ServiceContext & { locks: LockService
     start,
     setToggles,
     async syncNow() {
-      await initialization;
+      await initializeIfSignedOut();
       await engine?.syncNow();
     },
     createSignInFlow: () => createSignInFlow(context, sessions, settings),

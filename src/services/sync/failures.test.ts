@@ -1,7 +1,7 @@
 import { range } from 'lodash-es';
 import { buildCheckIn, buildJournalEntry, buildTask } from '../../../test/builders';
 import { syncInOrder } from '../../../test/sync/createSyncNetwork';
-import { readRow, saveDrafts } from '../../../test/sync/records';
+import { listOpenTaskIds, readRow, saveDrafts } from '../../../test/sync/records';
 import { setUpSyncServer } from '../../../test/sync/setUpSyncServer';
 import { waitUntil } from '../../../test/waitUntil';
 import { quarantinedRecords } from '../../db/schema/sync';
@@ -96,6 +96,15 @@ describe('paused sync', () => {
 });
 
 describe('restored storage', () => {
+  async function raiseAcknowledgedRevision(app) {
+    const acknowledgedRevisions = { tasks: 900, checkins: 0, plan: 0, journal: 0 };
+    app.startup.stop();
+    await app.device.keyValueStore.setItem(
+      'syncQueue',
+      JSON.stringify({ acknowledgedRevisions, lastSyncedAt: null }),
+    );
+  }
+
   it('asks for sign-in and keeps the queue when the keychain is missing', async () => {
     const app = await createNetwork().addDevice();
     app.device.networkMonitor.setOnline(false);
@@ -125,17 +134,31 @@ describe('restored storage', () => {
 
   it('queues new edits when the database is older than the acknowledged revision', async () => {
     const app = await createNetwork().addDevice();
-    const acknowledgedRevisions = { tasks: 900, checkins: 0, plan: 0, journal: 0 };
-    app.startup.stop();
-    await app.device.keyValueStore.setItem(
-      'syncQueue',
-      JSON.stringify({ acknowledgedRevisions, lastSyncedAt: null }),
-    );
+    await raiseAcknowledgedRevision(app);
     const restarted = await app.restart();
 
     await restarted.tasks.createTask({ title: 'Call bank' });
     await restarted.sync.syncNow();
 
+    expect(listPushes(restarted).flat()).toHaveLength(1);
+  });
+
+  it('pauses, and resumes on retry, when the revision counter cannot be raised', async () => {
+    const app = await createNetwork().addDevice();
+    await raiseAcknowledgedRevision(app);
+    await app.device.sqlDriver.execute(
+      `create trigger fail_write before insert on revision_counter
+       begin select raise(abort, 'database or disk is full'); end`,
+      [],
+    );
+    const restarted = await app.restart();
+    await waitUntil(() => expect(getPauseReason(restarted)).toBe('storage'));
+
+    await restarted.device.sqlDriver.execute('drop trigger fail_write', []);
+    await restarted.tasks.createTask({ title: 'Call bank' });
+    await restarted.sync.syncNow();
+
+    expect(getPauseReason(restarted)).toBeNull();
     expect(listPushes(restarted).flat()).toHaveLength(1);
   });
 
@@ -159,7 +182,7 @@ describe('a failing record', () => {
 
     await syncInOrder(a, b);
 
-    expect(new Set(await b.tasks.listOpenTaskIds({}))).toEqual(new Set([tasks[0].id, tasks[2].id]));
+    expect(new Set(await listOpenTaskIds(b))).toEqual(new Set([tasks[0].id, tasks[2].id]));
     expect(await a.sync.countQueue()).toMatchObject({ waitingCount: 1, refusedCount: 1 });
     expect(getPauseReason(a)).toBeNull();
   });
@@ -217,7 +240,7 @@ describe('a failing record', () => {
       return { ...response, body };
     });
     await syncInOrder(a, b);
-    expect(await b.tasks.listOpenTaskIds({})).toEqual([intact.id]);
+    expect(await listOpenTaskIds(b)).toEqual([intact.id]);
     expect((await b.sync.countQueue()).quarantinedCount).toBe(1);
 
     b.proxy.setInterceptor(null);
@@ -289,6 +312,6 @@ describe('request sizes', () => {
     });
     expect(reports).toContainEqual({ direction: 'download', type: 'tasks', doneCount: 100 });
     expect(b.sync.store.getState().progress).toBeNull();
-    expect(await b.tasks.listOpenTaskIds({})).toHaveLength(150);
+    expect(await listOpenTaskIds(b)).toHaveLength(150);
   });
 });

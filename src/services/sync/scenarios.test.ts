@@ -1,6 +1,12 @@
 import { buildCheckIn, buildJournalEntry, START_DATE, START_TIME } from '../../../test/builders';
 import { syncInOrder } from '../../../test/sync/createSyncNetwork';
-import { deleteRecord, listEarlierVersions, readRow, saveDrafts } from '../../../test/sync/records';
+import {
+  deleteRecord,
+  listEarlierVersions,
+  listOpenTaskIds,
+  readRow,
+  saveDrafts,
+} from '../../../test/sync/records';
 import { setUpSyncServer } from '../../../test/sync/setUpSyncServer';
 import { waitUntil } from '../../../test/waitUntil';
 import { eraseRecords, queueRows } from '../../db/repositories/recordRepository';
@@ -154,7 +160,7 @@ describe('repeating tasks', () => {
       }
 
       for (const app of [a, b]) {
-        expect(await app.tasks.listOpenTaskIds({})).toEqual([third.id]);
+        expect(await listOpenTaskIds(app)).toEqual([third.id]);
       }
     },
   );
