@@ -18,7 +18,7 @@ test('acceptance 6: with journal sync off, only the check-in reaches a second de
   await openTab(page, 'Journal');
   await getButton(page, 'Write your first entry').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('A private thought');
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Done').click();
   await expect(page.getByRole('button', { name: /A private thought/ })).toBeVisible();
   await openTab(page, 'Today');
   await getButton(page, 'Check in').click();

@@ -124,6 +124,16 @@ function deleteIfLive({ app, versions }: Participant, { id, table }: Subject): P
   });
 }
 
+async function restartApp(participant: Participant): Promise<void> {
+  // A launch erases the deleted entries that have expired, which a clock jump can cause.
+  for (const id of participant.journalTitles.keys()) {
+    if ((await findRecord(participant.app.database, journalEntryTable, id)) === null) {
+      participant.journalTitles.delete(id);
+    }
+  }
+  participant.app = await participant.app.restart();
+}
+
 async function runAction(
   participant: Participant,
   action: Step['action'],
@@ -159,8 +169,7 @@ async function runAction(
       return keyValueStore.setMode(keyValueStore.getMode() === 'failing' ? 'normal' : 'failing');
     case 'restart':
       keyValueStore.setMode('normal');
-      participant.app = await participant.app.restart();
-      return undefined;
+      return restartApp(participant);
   }
 }
 
