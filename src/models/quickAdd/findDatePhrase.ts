@@ -10,7 +10,14 @@ import {
   type CalendarDate,
   type WallTime,
 } from '../time';
-import { getMatchRange, type PhraseContext, type TextRange } from './PhraseContext';
+import { isDatePhrase, maskNonDateNumbers } from './isDatePhrase';
+import {
+  getMatchRange,
+  MASK_CHARACTER,
+  maskRanges,
+  type PhraseContext,
+  type TextRange,
+} from './PhraseContext';
 
 /** A date, a time or both. They may be apart, as in "Tomorrow call bank at 3pm". */
 export interface DatePhrase {
@@ -28,41 +35,26 @@ export const DAY_PART_MINUTES: Record<string, number> = {
   night: 20 * 60,
 };
 
-/** Phrases that chrono reads as dates, but that in a title describe something else. */
-const NON_DATE_PATTERN =
-  /^(?:now$|for\b|(?:the\s+)?week(?:end|day)$|(?:this\s+)?(?:week|month|year)$|(?:the\s+)?(?:last|past)\b|yesterday)|\bago$/i;
-const DURATION_PATTERN =
-  /^(?:an?|the|half|\d+(?:\.\d+)?)\s*(?:an?\s+)?(?:[smhdwy]|(?:sec|second|min|minute|hr|hour|day|week|month|year)s?)$/i;
-/** Also ordinary words, so they count only at the end of the text. */
-const AMBIGUOUS_WEEKDAY_PATTERN = /^(?:sun|sat|wed)$/i;
-/** A quantity when a noun follows, as in "1/2 kg" and "look at 5 flats". */
-const BARE_NUMBER_PATTERN = /^(?:at\s+\d\d?|\d\/\d)$/i;
-const NOUN_PATTERN = /^\s+(?!(?:with|to|in|at|on|for|about|and)\b)[a-z]/i;
 const DAY_OF_MONTH_PATTERN =
   /\b(?:on|by)\s+the\s+(\d\d?)(?:st|nd|rd|th)(?=[\s\0]*$|\s+(?:at\s+)?\d)/i;
 const MAX_DAYS_TO_DAY_OF_MONTH = 62;
-const PREPOSITION_PATTERN = /\b(?:due\s+(?:on\s+|by\s+)?|(?:on|by|at|for|from|starting)\s+)$/i;
-const UNSUPPORTED_REPEAT_PATTERN = /\b(?:every|ev)!?\s+(?:\S+\s+)?$/i;
+const PREPOSITION_PATTERN =
+  /(?:\b(?:due\s+(?:on\s+|by\s+)?|(?:on|by|at|for|from|before|starting)\s+)|@\s*)$/i;
+const AM_WORD_PATTERN = /\b(?:mornings?|breakfast|wake)\b/i;
+const PM_WORD_PATTERN = /\b(?:afternoons?|evenings?|(?:to)?nights?|dinner|supper|drinks)\b/i;
 const LAST_IMPLIED_PM_HOUR = 6;
 
-function isDatePhrase({ index, text: phrase }: ParsedResult, text: string): boolean {
-  const before = text.slice(0, index);
-  const after = text.slice(index + phrase.length);
-  if (
-    NON_DATE_PATTERN.test(phrase) ||
-    DURATION_PATTERN.test(phrase) ||
-    UNSUPPORTED_REPEAT_PATTERN.test(before)
-  ) {
-    return false;
-  }
-  // A possessive, or part of an address, a path or a tag.
-  if (/^(?:['’]s|[\w/@-]|\.\w)/i.test(after) || /[\w/@#=.-]$/.test(before)) {
-    return false;
-  }
-  if (AMBIGUOUS_WEEKDAY_PATTERN.test(phrase)) {
-    return /^[\s\0]*$/.test(after) && !/\bthe\s+$/i.test(before);
-  }
-  return !(BARE_NUMBER_PATTERN.test(phrase) && NOUN_PATTERN.test(after));
+interface DatePhraseOptions {
+  /** With `forward`, a date without a year is the next such date; otherwise the nearest. */
+  direction: 'forward' | 'nearest';
+  /** The parts of the text that hold no date. */
+  ignoredRanges: readonly TextRange[];
+}
+
+/** "At 3" means the afternoon and "at 9" the morning, unless a word of `text` says otherwise. */
+function isPmImplied(hour: number, text: string): boolean {
+  const hasAmWord = AM_WORD_PATTERN.test(text);
+  return hasAmWord === PM_WORD_PATTERN.test(text) ? hour <= LAST_IMPLIED_PM_HOUR : !hasAmWord;
 }
 
 /** Returns the first date from `today` that is day `dayOfMonth` of its month. */
@@ -82,19 +74,17 @@ function readDayOfMonth(text: string, today: CalendarDate): DateMatch[] {
   return match && date ? [{ ...getMatchRange(match), date, minuteOfDay: null }] : [];
 }
 
-function readMinuteOfDay({ start, text }: ParsedResult): number | null {
+function readMinuteOfDay({ start, text }: ParsedResult, fullText: string): number | null {
   if (!start.isCertain('hour')) {
     const dayPart = /morning|afternoon|evening|night/.exec(text.toLowerCase())?.[0];
     return DAY_PART_MINUTES[dayPart ?? ''] ?? null;
   }
   const hour = start.get('hour') ?? 0;
-  // "At 3" means the afternoon. "03:00" and "in 3 hours" are exact.
-  const isAfternoon =
-    hour >= 1 &&
-    hour <= LAST_IMPLIED_PM_HOUR &&
-    !start.isCertain('meridiem') &&
-    !/\b0\d[:.]\d\d|^in\b/i.test(text);
-  return (isAfternoon ? hour + 12 : hour) * 60 + (start.get('minute') ?? 0);
+  // "03:00" and "in 3 hours" are exact.
+  const isAmbiguous =
+    hour >= 1 && hour < 12 && !start.isCertain('meridiem') && !/\b0\d[:.]\d\d|^in\b/i.test(text);
+  const isPm = isAmbiguous && isPmImplied(hour, fullText);
+  return (isPm ? hour + 12 : hour) * 60 + (start.get('minute') ?? 0);
 }
 
 function readDate({ start, text }: ParsedResult, today: CalendarDate): CalendarDate | null {
@@ -111,12 +101,16 @@ function readDate({ start, text }: ParsedResult, today: CalendarDate): CalendarD
   return namesDay ? (calendarDateSchema.safeParse(date).data ?? null) : null;
 }
 
-function readMatch(result: ParsedResult, text: string, now: WallTime): DateMatch[] {
+function readMatch(
+  result: ParsedResult,
+  { text, fullText }: { text: string; fullText: string },
+  now: WallTime,
+): DateMatch[] {
   const date = readDate(result, now.date);
   if (date === null && !result.start.isCertain('hour')) {
     return [];
   }
-  const minuteOfDay = readMinuteOfDay(result);
+  const minuteOfDay = readMinuteOfDay(result, fullText);
   // At 22:00, "tonight" must not create a task that is already overdue.
   const hasImpliedTimePassed =
     !result.start.isCertain('hour') && date === now.date && (minuteOfDay ?? 0) <= now.minuteOfDay;
@@ -131,12 +125,12 @@ function readMatch(result: ParsedResult, text: string, now: WallTime): DateMatch
   ];
 }
 
-/** With `direction` `forward`, a date without a year is the next such date; otherwise the nearest. */
 export function findDatePhrase(
-  text: string,
+  fullText: string,
   { now, zone, isDayFirst }: PhraseContext,
-  direction: 'forward' | 'nearest',
+  { direction, ignoredRanges }: DatePhraseOptions,
 ): DatePhrase | null {
+  const text = maskNonDateNumbers(maskRanges(fullText, ignoredRanges, MASK_CHARACTER));
   const wallTime = toLocalWallTime(now, zone);
   // Chrono calculates in the JavaScript engine's zone. Without "Z", the reference has the wall time
   // of `zone` there, so the components of each result are wall times in `zone` too.
@@ -148,7 +142,7 @@ export function findDatePhrase(
   const matches = (isDayFirst ? en.GB : en.casual)
     .parse(text, reference, { forwardDate: direction === 'forward' })
     .filter((result) => isDatePhrase(result, text))
-    .flatMap((result) => readMatch(result, text, wallTime))
+    .flatMap((result) => readMatch(result, { text, fullText }, wallTime))
     .concat(readDayOfMonth(text, wallTime.date));
 
   // Titles tend to end with their date: "Move Monday lunch tomorrow".

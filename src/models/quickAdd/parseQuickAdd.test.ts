@@ -51,6 +51,25 @@ describe('parseQuickAdd', () => {
     'Read https://example.com/2027-03-04/#top',
     'Finish it!high five',
     '明天去银行办事',
+    'Read John 3:16',
+    'Read Matthew 5:10',
+    'Sermon on Romans 8:28',
+    'Mix 1:10 bleach',
+    'Run 5k in 22:30',
+    'Keep at 20%',
+    'Open 24/7',
+    'Buy 3/16 drill bit',
+    'Read 9/11 report',
+    'Watch Friday Night Lights',
+    'Black Friday shopping list',
+    'Plan Sunday roast',
+    'Buy 2 May tickets',
+    'Check every 2nd page',
+    'Keep until Friday',
+    'Buy everyday shoes',
+    'Write quarterly report',
+    'Fix P1 bug',
+    'Mail sam@3pm.example',
   ])('leaves "%s" as it is', (text) => {
     expect(parseText(text)).toMatchObject({ title: text, parts: [] });
   });
@@ -65,6 +84,13 @@ describe('parseQuickAdd', () => {
     ['Report next week', 'Report', '2027-01-18'],
     ['Report in 3 days', 'Report', '2027-01-14'],
     ['Review tomorrow, then send', 'Review, then send', '2027-01-12'],
+    ['Study Romans 8:28 tomorrow', 'Study Romans 8:28', '2027-01-12'],
+    ['Submit before Friday', 'Submit', '2027-01-15'],
+    ['Call (tomorrow)', 'Call', '2027-01-12'],
+    ['Tomorrow: call Sam', 'call Sam', '2027-01-12'],
+    ['Friday call Sam', 'call Sam', '2027-01-15'],
+    ['Dentist on Friday bring forms', 'Dentist bring forms', '2027-01-15'],
+    ['Plan Sunday roast tomorrow', 'Plan Sunday roast', '2027-01-12'],
   ])('reads the date of "%s"', (text, title, dueDate) => {
     expect(parseText(text)).toMatchObject({
       title,
@@ -81,6 +107,41 @@ describe('parseQuickAdd', () => {
     ['Tomorrow Call at 3pm', '2027-01-12T15:00'],
   ])('reads the time of "%s"', (text, time) => {
     expect(parseText(text)).toMatchObject({ title: 'Call', schedule: { dueAt: parseTime(time) } });
+  });
+
+  it.each([
+    ['Call John 3:15', 'Call John', '2027-01-11T15:15'],
+    ['Call John at 3:16', 'Call John', '2027-01-11T15:16'],
+    ['Train Friday 8:47', 'Train', '2027-01-15T08:47'],
+    ['Call @ 3pm', 'Call', '2027-01-11T15:00'],
+    ['Run tomorrow morning at 6', 'Run', '2027-01-12T06:00'],
+    ['Dinner at 7', 'Dinner', '2027-01-11T19:00'],
+    ['Pills every night at 10', 'Pills', '2027-01-11T22:00'],
+    ['Pills every morning at 6', 'Pills', '2027-01-12T06:00'],
+    ['Stretch every Tuesday evening', 'Stretch', '2027-01-12T18:00'],
+  ])('reads the time of "%s" from its context', (text, title, time) => {
+    expect(parseText(text)).toMatchObject({ title, schedule: { dueAt: parseTime(time) } });
+  });
+
+  it('reads a priority in Todoist’s form', () => {
+    expect(parseText('Call bank p1')).toMatchObject({ title: 'Call bank', priority: 'high' });
+  });
+
+  it('does not start a repeat on its end date', () => {
+    expect(parseText('Water every day until 3 March')).toMatchObject({
+      title: 'Water until 3 March',
+      schedule: { dueDate: '2027-01-11' },
+    });
+  });
+
+  it.each([
+    ['2027-01-31', '2027-01-31'],
+    ['2027-02-10', '2027-02-28'],
+    ['2027-03-05', '2027-03-31'],
+  ])('on %s, starts "every last day" on %s', (today, dueDate) => {
+    const { schedule } = parseText('Pay every last day', { now: parseTime(`${today}T10:00`) });
+    expect(schedule.dueDate).toBe(dueDate);
+    expect(schedule.recurrence?.anchorDate).toMatch(/-31$/);
   });
 
   it('sets no reminder for a time that has passed', () => {
@@ -124,6 +185,14 @@ describe('parseQuickAdd', () => {
     ['every month on the 31st', 'monthly', 1, [], '2027-01-31'],
     ['every 5 March', 'yearly', 1, [], '2027-03-05'],
     ['every 2 weeks after completion', 'afterCompletion', 14, [], '2027-01-11'],
+    ['on the 1st of every month', 'monthly', 1, [], '2027-02-01'],
+    ['monthly on the 15th', 'monthly', 1, [], '2027-01-15'],
+    ['on Tuesdays and Thursdays', 'weekly', 1, [2, 4], '2027-01-12'],
+    ['weekly on Friday', 'weekly', 1, [5], '2027-01-15'],
+    ['on weekdays', 'weekly', 1, [1, 2, 3, 4, 5], '2027-01-11'],
+    ['everyday', 'daily', 1, [], '2027-01-11'],
+    ['every fortnight', 'weekly', 2, [], '2027-01-11'],
+    ['every quarter', 'monthly', 3, [], '2027-01-11'],
   ])('reads the repeat "%s"', (phrase, frequency, interval, weekdays, anchorDate) => {
     expect(parseText(`Gym ${phrase}`)).toMatchObject({
       title: 'Gym',

@@ -42,6 +42,10 @@ const PRIORITY_BY_WORD: Record<string, Priority> = {
   3: 'low',
 };
 const PRIORITY_PATTERN = /(^|\s)!(high|medium|med|low|[123])(?=\s|$)/i;
+/** Todoist's form. It is case-sensitive, because "P1" is part of the title in "Fix P1 bug". */
+const SHORT_PRIORITY_PATTERN = /(^|\s)p([123])(?=\s|$)/;
+/** The punctuation that removing a part leaves behind. */
+const LEFTOVER_PATTERN = /^[,:–—-]\s|\s?\( \)|\s?,$|\s[:–—-]$|\s(?=[,.](?:\s|$))/g;
 const TAG_PATTERN = /(^|\s)#(?=\S)/g;
 
 function findLiteralRanges(text: string, phrases: readonly string[]): TextRange[] {
@@ -52,13 +56,13 @@ function findLiteralRanges(text: string, phrases: readonly string[]): TextRange[
 }
 
 function findPriority(text: string): (TextRange & { priority: Priority }) | null {
-  const match = PRIORITY_PATTERN.exec(text);
+  const match = PRIORITY_PATTERN.exec(text) ?? SHORT_PRIORITY_PATTERN.exec(text);
   const priority = PRIORITY_BY_WORD[match?.[2]?.toLowerCase() ?? ''];
   if (match === null || priority === undefined) {
     return null;
   }
   return {
-    start: match.index + match[0].indexOf('!'),
+    start: match.index + match[0].search(/\S/),
     end: match.index + match[0].length,
     priority,
   };
@@ -96,11 +100,8 @@ function findCategory(
 /** Splits a line such as "Call bank tomorrow 3pm #money !high" into a title and fields. */
 export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddResult {
   const parts: QuickAddPart[] = [];
-  let unparsedText = maskRanges(
-    text,
-    findLiteralRanges(text, context.literalPhrases),
-    MASK_CHARACTER,
-  );
+  const ignoredRanges = findLiteralRanges(text, context.literalPhrases);
+  const getUnparsedText = (): string => maskRanges(text, ignoredRanges, MASK_CHARACTER);
 
   function consumeRanges(kind: QuickAddPartKind, ranges: TextRange[]): void {
     if (ranges.length > 0) {
@@ -109,17 +110,17 @@ export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddR
         ranges,
         phrases: ranges.map(({ start, end }) => text.slice(start, end)),
       });
-      unparsedText = maskRanges(unparsedText, ranges, MASK_CHARACTER);
+      ignoredRanges.push(...ranges);
     }
   }
 
-  const priority = findPriority(unparsedText);
+  const priority = findPriority(getUnparsedText());
   consumeRanges('priority', priority ? [priority] : []);
-  const category = findCategory(unparsedText, context.categoryNames);
+  const category = findCategory(getUnparsedText(), context.categoryNames);
   consumeRanges('category', category ? [category] : []);
-  const repeatPhrase = findRepeatPhrase(unparsedText, toLocalDate(context.now, context.zone));
+  const repeatPhrase = findRepeatPhrase(getUnparsedText(), toLocalDate(context.now, context.zone));
   consumeRanges('repeat', repeatPhrase ? [repeatPhrase] : []);
-  const datePhrase = findDatePhrase(unparsedText, context, 'forward');
+  const datePhrase = findDatePhrase(text, context, { direction: 'forward', ignoredRanges });
   consumeRanges('date', datePhrase?.ranges ?? []);
 
   const schedule = resolveSchedule(datePhrase, repeatPhrase, context);
@@ -132,7 +133,7 @@ export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddR
     .replace(/\s+/g, ' ')
     .trim();
   return {
-    title: parts.length > 0 ? title.replace(/^[\s,]+|[\s,]+$|\s(?=[,.](?:\s|$))/g, '') : title,
+    title: parts.length > 0 ? title.replace(LEFTOVER_PATTERN, '').trim() : title,
     schedule: isTimeAhead
       ? { ...schedule, remindAt: schedule.dueAt, remindUtcOffset: schedule.dueUtcOffset }
       : schedule,

@@ -26,7 +26,7 @@ export function resolveSchedule(
     anchorRecurrence(repeatPhrase.pattern, typedDate ?? repeatPhrase.startDate ?? earliestDate);
   let date = recurrence?.anchorDate ?? typedDate ?? (minuteOfDay === null ? null : earliestDate);
   if (recurrence !== null && typedDate === null && recurrence.anchorDate < earliestDate) {
-    date = getNextRuleDate(recurrence, recurrence.anchorDate);
+    date = getNextRuleDate(recurrence, addDays(earliestDate, -1));
   }
 
   const dueAt =
@@ -46,9 +46,13 @@ export function resolveSchedule(
  */
 export function parseSchedulePhrase(text: string, context: PhraseContext): ParsedSchedule | null {
   const repeatPhrase = findRepeatPhrase(text, toLocalWallTime(context.now, context.zone).date);
-  const dateText = maskRanges(text, repeatPhrase ? [repeatPhrase] : [], MASK_CHARACTER);
-  const datePhrase = findDatePhrase(dateText, context, repeatPhrase ? 'forward' : 'nearest');
-  const unparsedText = maskRanges(dateText, datePhrase?.ranges ?? [], MASK_CHARACTER);
+  const repeatRanges = repeatPhrase ? [repeatPhrase] : [];
+  const datePhrase = findDatePhrase(text, context, {
+    direction: repeatPhrase ? 'forward' : 'nearest',
+    ignoredRanges: repeatRanges,
+  });
+  const parsedRanges = [...repeatRanges, ...(datePhrase?.ranges ?? [])];
+  const unparsedText = maskRanges(text, parsedRanges, MASK_CHARACTER);
   const isUnderstood =
     /^[\s\0,@]*$/.test(unparsedText) && (repeatPhrase !== null || datePhrase !== null);
   return isUnderstood ? resolveSchedule(datePhrase, repeatPhrase, context) : null;
