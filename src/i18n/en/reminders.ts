@@ -15,6 +15,10 @@ export const reminders = {
     snooze: 'Snooze',
     taskBody: 'Reminder',
     stillOpenBody: 'Still open',
+    failedBodies: {
+      complete: 'Couldn’t complete this. Check your phone’s storage, then try again.',
+      snooze: 'Couldn’t snooze this. Check your phone’s storage, then try again.',
+    },
     hiddenTitle: 'Task reminder',
     hiddenBody: 'Open Evenlark to see it.',
     checkInTitle: 'How are you feeling?',

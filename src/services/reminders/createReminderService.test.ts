@@ -240,6 +240,20 @@ describe('responses', () => {
     ]);
   });
 
+  it.each(['complete', 'snooze'] as const)('reports a %s that cannot be saved', async (action) => {
+    const { app, notifier } = await createAppWithReminder();
+    app.device.clock.advance(HOUR_MS);
+    app.device.sqlDriver.setDiskFull(true);
+
+    await respondToDisplayed(app, action);
+    app.device.clock.advance(MINUTE_MS);
+    await app.reminders.reconcile();
+
+    expect(notifier.getState().displayed).toMatchObject([
+      { category: 'task', title: 'Call bank', body: expect.stringContaining(`Couldn’t ${action}`) },
+    ]);
+  });
+
   it('drops a snooze when the reminder is moved', async () => {
     const { app, task } = await createAppWithReminder();
     app.device.clock.advance(HOUR_MS);

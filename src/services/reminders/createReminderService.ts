@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { findReminderTasks, saveSnooze } from '../../db/repositories/reminderRepository';
-import type { NotificationResponse, NotificationSettings } from '../../device/Notifier';
+import type {
+  NotificationAction,
+  NotificationResponse,
+  NotificationSettings,
+} from '../../device/Notifier';
 import type { Unsubscribe } from '../../device/Unsubscribe';
 import { createFormatter } from '../../i18n/createFormatter';
-import { MINUTE_MS } from '../../models/time';
+import { MINUTE_MS, SECOND_MS } from '../../models/time';
 import type { ReadonlyStore } from '../../store/createPersistedStores';
 import { reminderSettingsDefinition, type CheckInReminder } from '../../store/reminders';
 import { combineSubscriptions } from '../combineSubscriptions';
@@ -13,9 +17,12 @@ import type { LockService } from '../locks/createLockService';
 import type { ServiceContext } from '../ServiceContext';
 import { subscribeToSelection } from '../subscribeToSelection';
 import type { TaskService } from '../tasks/createTaskService';
+import type { FailedAction } from './planNotifications';
 import { reconcileNotifications } from './reconcileNotifications';
 
 export const SNOOZE_MINUTE_COUNT = 10;
+/** A notification must still be in the future when the reconciliation schedules it. */
+const FAILURE_NOTICE_DELAY_MS = 10 * SECOND_MS;
 
 interface ReminderDependencies extends ServiceContext {
   deepLinks: DeepLinkService;
@@ -45,6 +52,8 @@ export function createReminderService(dependencies: ReminderDependencies): Remin
     allowsExactAlarms: true,
   }));
   let isConfigured = false;
+  /** In memory, because the usual cause of a failed action is that nothing can be stored. */
+  let failedActions: FailedAction[] = [];
   let permissionRequest: Promise<void> | null = null;
   /** When the nearest notification fires, and the UTC offset that it was planned with. */
   let schedule = { nextFireAt: Infinity, utcOffset: 0 };
@@ -72,10 +81,20 @@ export function createReminderService(dependencies: ReminderDependencies): Remin
     const { usesExactAlarms, ...checkInReminder } = settings.getState();
     const { hidesContentOutsideApp: isContentHidden, isAppLocked } = locks.store.getState();
     const now = clock.getTime();
+    failedActions = failedActions.filter(({ fireAt }) => fireAt > now);
     const reschedulesAll = usesExactAlarms !== systemSettings.allowsExactAlarms;
     const [nearest] = await reconcileNotifications(
       notifier,
-      { ...checkInReminder, reader: database, i18n, formatter, zone: clock, now, isContentHidden },
+      {
+        ...checkInReminder,
+        reader: database,
+        i18n,
+        formatter,
+        zone: clock,
+        now,
+        isContentHidden,
+        failedActions,
+      },
       { reschedulesAll },
     );
     schedule = { nextFireAt: nearest?.fireAt ?? Infinity, utcOffset: clock.getUtcOffset(now) };
@@ -124,6 +143,14 @@ export function createReminderService(dependencies: ReminderDependencies): Remin
     });
   }
 
+  async function applyAction(taskId: string, action: NotificationAction): Promise<void> {
+    try {
+      await (action === 'complete' ? tasks.completeTask(taskId) : snoozeTask(taskId));
+    } catch {
+      failedActions.push({ taskId, action, fireAt: clock.getTime() + FAILURE_NOTICE_DELAY_MS });
+    }
+  }
+
   async function handleResponse({ action, notification }: NotificationResponse): Promise<void> {
     const { taskId } = notification;
     if (taskId === null) {
@@ -131,9 +158,9 @@ export function createReminderService(dependencies: ReminderDependencies): Remin
     } else if (action === 'open') {
       deepLinks.openLink({ target: 'task', id: taskId });
     } else {
-      await (action === 'complete' ? tasks.completeTask(taskId) : snoozeTask(taskId));
+      await applyAction(taskId, action);
       // Android can leave a notification on screen after one of its actions.
-      await notifier.cancel([notification.id]);
+      await notifier.cancel([notification.id]).catch(() => undefined);
     }
     // With the app closed, the process may end as soon as this resolves.
     await reconciler.run();

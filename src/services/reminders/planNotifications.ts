@@ -1,4 +1,4 @@
-import { keyBy, range, sortBy, uniqBy } from 'lodash-es';
+import { keyBy, map, range, sortBy, uniqBy } from 'lodash-es';
 import type { Reader } from '../../db/createDatabase';
 import { findLatestCheckInOn } from '../../db/repositories/checkInRepository';
 import {
@@ -8,7 +8,7 @@ import {
   listUpcomingReminderTasks,
   type ReminderTask,
 } from '../../db/repositories/reminderRepository';
-import type { LocalNotification } from '../../device/Notifier';
+import type { LocalNotification, NotificationAction } from '../../device/Notifier';
 import { isOverdue } from '../../models/task';
 import { listReminderInstants } from '../../models/taskSchedule';
 import {
@@ -27,10 +27,18 @@ import { formatDue, type TextContext } from './formatDue';
  */
 export const MAX_REPEAT_COUNT = 14;
 
+/** A Complete or Snooze that could not be saved. A notification reports it at `fireAt`. */
+export interface FailedAction {
+  taskId: string;
+  action: NotificationAction;
+  fireAt: Instant;
+}
+
 export interface NotificationInput extends TextContext, CheckInReminder {
   reader: Reader;
   now: Instant;
   isContentHidden: boolean;
+  failedActions: readonly FailedAction[];
 }
 
 interface Alarm {
@@ -38,6 +46,7 @@ interface Alarm {
   fireAt: Instant;
   /** Null for the check-in reminder. */
   task: ReminderTask | null;
+  failedAction?: NotificationAction;
 }
 
 function buildTaskAlarm(task: ReminderTask, fireAt: Instant): Alarm {
@@ -61,14 +70,18 @@ function getTaskBody(input: NotificationInput, task: ReminderTask, fireAt: Insta
   );
 }
 
-function toNotification(input: NotificationInput, { id, fireAt, task }: Alarm): LocalNotification {
+function toNotification(input: NotificationInput, alarm: Alarm): LocalNotification {
+  const { id, fireAt, task, failedAction } = alarm;
   if (task === null) {
     const title = input.i18n.t('reminders:notification.checkInTitle');
     const body = input.i18n.t('reminders:notification.checkInBody');
     return { id, category: 'checkIn', title, body, fireAt, taskId: null };
   }
   const title = getTaskTitle(input, task);
-  const body = getTaskBody(input, task, fireAt);
+  const body =
+    failedAction === undefined
+      ? getTaskBody(input, task, fireAt)
+      : input.i18n.t(`reminders:notification.failedBodies.${failedAction}`);
   return { id, category: 'task', title, body, fireAt, taskId: task.id };
 }
 
@@ -82,19 +95,32 @@ async function listCheckInDates(input: NotificationInput): Promise<CalendarDate[
   return range(hasCheckedIn ? 1 : 0, MAX_REPEAT_COUNT).map((dayIndex) => addDays(today, dayIndex));
 }
 
+async function listFailureAlarms({ reader, failedActions }: NotificationInput): Promise<Alarm[]> {
+  if (failedActions.length === 0) {
+    return [];
+  }
+  const tasksById = keyBy(await findReminderTasks(reader, map(failedActions, 'taskId')), 'id');
+  return failedActions.flatMap(({ taskId, action, fireAt }) => {
+    const task = tasksById[taskId];
+    return task === undefined ? [] : [{ ...buildTaskAlarm(task, fireAt), failedAction: action }];
+  });
+}
+
 /** Returns the nearest `maxCount` notifications that the database and the settings call for. */
 export async function planNotifications(
   input: NotificationInput,
   maxCount: number,
 ): Promise<LocalNotification[]> {
   const { reader, now, zone, checkInMinuteOfDay: minuteOfDay } = input;
-  const [upcomingTasks, repeatingTasks, snoozes, checkInDates] = await Promise.all([
+  const [upcomingTasks, repeatingTasks, snoozes, checkInDates, failureAlarms] = await Promise.all([
     listUpcomingReminderTasks(reader, now, maxCount),
     listRepeatingTasks(reader),
     listActiveSnoozes(reader, now),
     listCheckInDates(input),
+    listFailureAlarms(input),
   ]);
   const alarms: Alarm[] = [
+    ...failureAlarms,
     ...[...upcomingTasks, ...repeatingTasks].flatMap((task) =>
       listReminderInstants(task, { after: now, maxCount: MAX_REPEAT_COUNT }, zone).map((fireAt) =>
         buildTaskAlarm(task, fireAt),
