@@ -6,6 +6,28 @@ import { createId } from '../../models/record';
 import { DAY_MS, HOUR_MS } from '../../models/time';
 import { PastReminderError, TaskNotFoundError } from './taskErrors';
 
+describe('setStepDone', () => {
+  const checklist = ['Tickets', 'Boots'].map((title) => ({ id: createId(), title, isDone: false }));
+
+  it('keeps both of two concurrent changes', async () => {
+    const { tasks } = await createTestApp();
+    const task = await tasks.createTask({ title: 'Pack', checklist });
+    await Promise.all(checklist.map(({ id }) => tasks.setStepDone(task.id, { id, isDone: true })));
+    expect((await tasks.getTask(task.id))?.checklist).toMatchObject([
+      { title: 'Tickets', isDone: true },
+      { title: 'Boots', isDone: true },
+    ]);
+  });
+
+  it('does not undelete a task', async () => {
+    const { tasks } = await createTestApp();
+    const task = await tasks.createTask({ title: 'Pack', checklist });
+    await tasks.deleteTask(task.id);
+    await tasks.setStepDone(task.id, { id: checklist[0].id, isDone: true });
+    expect(await tasks.getTask(task.id)).toBeNull();
+  });
+});
+
 describe('createTask', () => {
   it.each(['  ', 'x'.repeat(201)])('rejects a title outside 1 to 200 characters', async (title) => {
     const { tasks } = await createTestApp();

@@ -10,7 +10,7 @@ import { taskTable } from '../../db/tables/taskTables';
 import type { Unsubscribe } from '../../device/Unsubscribe';
 import { findCategoryById } from '../../models/category';
 import type { Page } from '../../models/page';
-import type { Task } from '../../models/task';
+import type { ChecklistItem, Task } from '../../models/task';
 import type { TaskChanges } from '../../models/taskForm';
 import {
   UNCATEGORISED,
@@ -28,6 +28,7 @@ import {
   reopenTasks,
   rescheduleTasks,
   restoreSchedules,
+  setStepDone,
   skipOccurrence,
   undoSkip,
   updateTask,
@@ -51,6 +52,8 @@ export interface TaskService {
   captureTask(capture: TaskCapture): Promise<Task>;
   /** Applies `changes` to the current row. Throws as `createTask` does, or a TaskNotFoundError. */
   updateTask(id: string, changes: TaskChanges): Promise<Task>;
+  /** Changes one checklist item. Ignores a task or an item that is not stored. */
+  setStepDone(taskId: string, step: Pick<ChecklistItem, 'id' | 'isDone'>): Promise<void>;
   /** Returns the next occurrence, when it created one. */
   completeTask(id: string, completion?: Completion): Promise<Task | null>;
   /** Returns the ids of the tasks that were open. */
@@ -98,6 +101,8 @@ export function createTaskService(context: ServiceContext): TaskService {
       database.runTransaction((transaction) => captureTask(transaction, capture, clock)),
     updateTask: (id, changes) =>
       database.runTransaction((transaction) => updateTask(transaction, id, changes, clock)),
+    setStepDone: (taskId, step) =>
+      database.runTransaction((transaction) => setStepDone(transaction, taskId, step)),
     async completeTask(id, completion) {
       const { nextOccurrences } = await database.runTransaction((transaction) =>
         completeTasks(transaction, [id], clock, completion),

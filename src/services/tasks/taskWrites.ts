@@ -11,7 +11,7 @@ import {
 import { taskTable } from '../../db/tables/taskTables';
 import { OPEN_STATE } from '../../models/occurrence';
 import { createId, type Draft } from '../../models/record';
-import { EMPTY_TASK, type Task } from '../../models/task';
+import { EMPTY_TASK, type ChecklistItem, type Task } from '../../models/task';
 import { isNewPastReminder, type TaskChanges } from '../../models/taskForm';
 import {
   getSchedule,
@@ -44,7 +44,6 @@ async function saveEdit(
   zone: TimeZone,
 ): Promise<Task> {
   const task = { ...previous, ...changes };
-
   if (isNewPastReminder(previous, task, transaction.now, zone)) {
     throw new PastReminderError(task.remindAt, transaction.now);
   }
@@ -83,6 +82,18 @@ export async function updateTask(
 ): Promise<Task> {
   const task = await getRequiredTask(transaction, id);
   return isEmpty(changes) ? task : saveEdit(transaction, task, changes, zone);
+}
+
+export async function setStepDone(
+  transaction: Transaction,
+  taskId: string,
+  { id, isDone }: Pick<ChecklistItem, 'id' | 'isDone'>,
+): Promise<void> {
+  const task = await findRecord(transaction, taskTable, taskId);
+  if (task?.checklist.some((item) => item.id === id && item.isDone !== isDone)) {
+    const checklist = task.checklist.map((item) => (item.id === id ? { ...item, isDone } : item));
+    await saveRecords(transaction, taskTable, [{ ...task, checklist }]);
+  }
 }
 
 export type Completion = Pick<Task, 'completedAt' | 'completedUtcOffset' | 'completedDate'>;
