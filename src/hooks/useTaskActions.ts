@@ -125,7 +125,7 @@ export function useTaskActions(): TaskActions {
           const completedIds = await tasks.completeTasks(ids);
           return {
             message: t('toasts.completed', await describeTasks(completedIds)),
-            undo: () => tasks.reopenTasks(completedIds),
+            undo: completedIds.length > 0 ? () => tasks.reopenTasks(completedIds) : undefined,
           };
         }),
       deleteTask: ({ id }) => deleteTasks([id]),
@@ -142,6 +142,9 @@ export function useTaskActions(): TaskActions {
         runWrite(async () => {
           const schedules = await tasks.rescheduleTasks(ids, date);
           const values = await describeTasks(Object.keys(schedules));
+          if (values.count === 0) {
+            return { message: t('toasts.nothingToReschedule') };
+          }
           return {
             message:
               date === null

@@ -64,6 +64,7 @@ export const tasks = {
     plan: 'Plan today',
   },
   toasts: {
+    completed_zero: 'Those tasks are already completed',
     completed_one: 'Completed “{{title}}”',
     completed_other: 'Completed {{count}} tasks',
     completedWithNext: 'Completed “{{title}}”. Next: {{next}}',
@@ -72,6 +73,7 @@ export const tasks = {
     deleted_other: 'Deleted {{count}} tasks',
     skipped: 'Skipped “{{title}}”',
     skippedWithNext: 'Skipped “{{title}}”. Next: {{next}}',
+    nothingToReschedule: 'Only open tasks can be rescheduled',
     rescheduled_one: 'Moved “{{title}}” to {{date}}',
     rescheduled_other: 'Moved {{count}} tasks to {{date}}',
     unscheduled_one: 'Removed the date from “{{title}}”',
@@ -151,7 +153,6 @@ export const tasks = {
     priority: 'Priority',
     effort: 'Effort',
     completedOn: 'Completed · {{date}}',
-
     deleteTask: 'Delete task',
     deleteTitle: 'Delete this task?',
     deleteMessage: 'It stays in Recently deleted for 30 days.',
@@ -169,7 +170,6 @@ export const tasks = {
     title: 'Checklist · {{doneCount}} of {{count}}',
     add: 'Add a step',
     step: 'Step {{position}}',
-
     full: 'A checklist holds up to {{limit}} steps.',
   },
   categories: {
