@@ -66,7 +66,7 @@ test('a lost key erases the cloud copy only after a typed confirmation', async (
   await verifyEmail(page, syncServer);
 
   await press(page, 'I lost my key');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await expect(getHeading(page, 'Enter your recovery key')).toBeVisible();
   await press(page, 'I lost my key');
   await press(page, 'I have no other phone');

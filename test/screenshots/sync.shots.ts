@@ -86,7 +86,7 @@ test('the account', async ({ openApp, page, capture, syncServer }) => {
   await press(page, 'Continue');
   await expect(page.getByText('1 change hasn’t been synced')).toBeVisible();
   await capture('delete-all-keep-copies');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await page.getByRole('radio', { name: 'Delete the synced copies too' }).click();
   await page.route('**/api/account', (route) => route.abort());
   await press(page, 'Delete all data');
@@ -94,7 +94,7 @@ test('the account', async ({ openApp, page, capture, syncServer }) => {
   await expect(page.getByText('Nothing on this phone was deleted')).toBeVisible();
   await capture('delete-all-unreachable');
   await press(page, 'Cancel');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
 
   await page.route('**/api/sync/tasks', (route) => route.fulfill({ status: 413 }));
   await app.evaluate(({ device }) => device.networkMonitor.setOnline(true));
@@ -115,8 +115,8 @@ test('the account', async ({ openApp, page, capture, syncServer }) => {
 
   await app.evaluate(({ services }) => services.sync.signOut());
   await capture('sync-account-signed-out');
-  await press(page, 'Back');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
+  await press(page, /^Back$/);
   await capture('sync-banner-signed-out');
   await press(page, 'Sign in');
   await page.getByRole('textbox', { name: 'Email' }).fill('work@example.com');

@@ -25,10 +25,10 @@ export const sync = {
   },
   paused: {
     title: 'Sync paused',
-    offline: 'You’re offline. Changes are safe on this phone.',
+    offline: 'You’re offline. Changes are safe.',
     signedOut: 'Changes are safe on this phone.',
-    connection: 'Can’t reach the server. Changes are safe here.',
-    server: 'The server has a problem. Changes are safe here.',
+    connection: 'Can’t reach the server. Changes are safe.',
+    server: 'The server has a problem. Changes are safe.',
     storage: 'Couldn’t save synced changes. Free up some space.',
   },
   progress: {

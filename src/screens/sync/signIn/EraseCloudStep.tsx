@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { InlineMessage } from '../../../components/InlineMessage';
 import { TextField } from '../../../components/TextField';
 import { LocalCountRows } from '../LocalCountRows';
 import { StepScreen } from '../StepScreen';
@@ -21,7 +20,15 @@ export function EraseCloudStep({ flow, onBack }: StepProps): ReactNode {
       onBack={onBack}
       footer={
         <>
-          {errorMessage && <InlineMessage tone="danger" message={errorMessage} />}
+          <TextField
+            label={t('typedConfirmation.label', { word })}
+            error={errorMessage}
+            value={typedText}
+            onChangeText={setTypedText}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
           <Button
             variant="danger"
             label={t('lostKey.erase')}
@@ -33,14 +40,6 @@ export function EraseCloudStep({ flow, onBack }: StepProps): ReactNode {
       }
     >
       <LocalCountRows label={t('lostKey.staysLabel')} />
-      <TextField
-        label={t('typedConfirmation.label', { word })}
-        value={typedText}
-        onChangeText={setTypedText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
     </StepScreen>
   );
 }
