@@ -17,6 +17,8 @@ export interface Reader {
 export interface Transaction extends Reader {
   /** The time of every write in this transaction. */
   now: Instant;
+  /** Runs a statement without Drizzle's query builder. A write must quote its table's name. */
+  execute: SqlDriver['execute'];
 }
 
 export type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
@@ -51,15 +53,16 @@ export function createDatabase(driver: SqlDriver, clock: Clock): Database {
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const changedTables = new Set<TableName>();
-    const orm = createOrm((sql, params) => {
+    const execute: SqlDriver['execute'] = (sql, params) => {
       const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
       if (tableName !== undefined) {
         changedTables.add(tableName as TableName);
       }
       return driver.execute(sql, params);
-    });
+    };
+    const orm = createOrm(execute);
     const result = await mutex.runExclusive(() =>
-      runAtomically(driver, () => work({ orm, now: clock.getTime() })),
+      runAtomically(driver, () => work({ orm, execute, now: clock.getTime() })),
     );
     if (changedTables.size > 0) {
       listeners.forEach((listener) => listener(changedTables));

@@ -1,17 +1,13 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { chunk, keyBy, mapValues, memoize } from 'lodash-es';
+import { chunk, keyBy } from 'lodash-es';
 import type { Draft, SyncedRecord } from '../../models/record';
 import type { Instant } from '../../models/time';
 import { isAnyOf } from '../conditions';
 import type { Reader, Transaction } from '../createDatabase';
 import type { RecordTable, Stored } from '../RecordTable';
+import { upsertRows } from '../upsertRows';
 import { reserveRevisions } from './revisionRepository';
 
 const ROWS_PER_STATEMENT = 200;
-
-const getUpsertAssignments = memoize((table: RecordTable['table']): Record<string, SQL> =>
-  mapValues(getTableColumns(table), (column) => sql`excluded.${sql.identifier(column.name)}`),
-);
 
 /** Returns the rows that have these ids, tombstones included, in no particular order. */
 export async function findRows<Entity extends SyncedRecord>(
@@ -48,12 +44,9 @@ export async function writeRows<Entity extends SyncedRecord>(
   recordTable: RecordTable<Entity>,
   rows: Stored<Entity>[],
 ): Promise<void> {
-  const { table } = recordTable;
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    await transaction.orm
-      .insert(table)
-      .values(batch.map((row) => ({ ...row, ...recordTable.deriveColumns?.(row) })))
-      .onConflictDoUpdate({ target: table.id, set: getUpsertAssignments(table) });
+    const fullRows = batch.map((row) => ({ ...row, ...recordTable.deriveColumns?.(row) }));
+    await upsertRows(transaction, recordTable.table, fullRows);
     await recordTable.updateDependents?.(transaction, batch);
   }
 }
