@@ -1,8 +1,7 @@
 import type { CheckIn } from './checkIn';
 import type { CalendarDate, Instant } from './time';
 
-export const TIMELINE_KINDS = ['checkIn', 'task', 'entry'] as const;
-export type TimelineKind = (typeof TIMELINE_KINDS)[number];
+export type TimelineKind = 'checkIn' | 'task' | 'entry';
 
 /** The sort key of the timeline, which lists in descending order. The id breaks ties. */
 export interface TimelineCursor {

@@ -37,7 +37,10 @@ export const migrations: string[][] = [
     "CREATE INDEX `tasks_open_by_due` ON `tasks` (`due_date`,`due_at`,`sort_key`) WHERE deleted_at is null and status = 'open';",
     "CREATE INDEX `tasks_open_by_reminder` ON `tasks` (`remind_at`) WHERE deleted_at is null and status = 'open' and remind_at is not null;",
     "CREATE INDEX `tasks_open_repeating` ON `tasks` (`id`) WHERE deleted_at is null and status = 'open' and recurrence is not null;",
-    "CREATE INDEX `tasks_done_search` ON `tasks` (`completed_date`,`completed_at`,`id`,`search_text`) WHERE deleted_at is null and status = 'done';",
-    "CREATE INDEX `tasks_by_completion` ON `tasks` (`completed_date`,`completed_at`,`id`,`effort`) WHERE deleted_at is null and status = 'done';"
+    "CREATE INDEX `tasks_done_search` ON `tasks` (`completed_date`,`completed_at`,`id`,`search_text`,`deleted_at`) WHERE deleted_at is null and status = 'done';",
+    "CREATE INDEX `tasks_by_completion` ON `tasks` (`completed_date`,`completed_at`,`id`,`effort`) WHERE deleted_at is null and status = 'done';",
+    "CREATE INDEX `tasks_done_by_category` ON `tasks` (`category_id`,`completed_date`,`completed_at`,`id`) WHERE deleted_at is null and status = 'done';",
+    "CREATE INDEX `tasks_done_by_priority` ON `tasks` (`priority`,`completed_date`,`completed_at`,`id`,`category_id`) WHERE deleted_at is null and status = 'done';",
+    "CREATE INDEX `tasks_done_by_due` ON `tasks` (`due_date`,`due_at`,`completed_date`,`completed_at`,`id`) WHERE deleted_at is null and status = 'done';"
   ]
 ];

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { TaskFilter } from '../../models/taskList';
 import {
   addDays,
@@ -21,29 +21,35 @@ export interface TaskCriteria extends Omit<TaskFilter, 'categoryId'> {
 
 const WEEK_DAY_COUNT = 7;
 
+export const LIVE_CATEGORY_IDS = sql`(select ${categories.id} from ${categories} where ${isNull(categories.deletedAt)})`;
+
 export const hasNoDueDate = sql`(${tasks.dueDate} is null and ${tasks.dueAt} is null)`;
 
 export function isDueBefore(date: CalendarDate, instant: Instant): SQL {
   return sql`(${tasks.dueDate} < ${date} or ${tasks.dueAt} < ${instant})`;
 }
 
-function isDueWithin(firstDate: CalendarDate, dayCount: number, zone: TimeZone): SQL {
-  const endDate = addDays(firstDate, dayCount);
-  return sql`((${tasks.dueDate} >= ${firstDate} or ${tasks.dueAt} >= ${getStartOfDay(firstDate, zone)})
-    and ${isDueBefore(endDate, getStartOfDay(endDate, zone))})`;
+/** Returns the ranges of the due index that the filter `due` selects: date-only tasks, then timed. */
+export function getDueWindowRanges(due: 'today' | 'week', { now, zone }: TaskCriteria): SQL[] {
+  const firstDate = toLocalDate(now, zone);
+  const endDate = addDays(firstDate, due === 'week' ? WEEK_DAY_COUNT : 1);
+  return [
+    sql`(${tasks.dueDate} >= ${firstDate} and ${tasks.dueDate} < ${endDate})`,
+    sql`(${tasks.dueDate} is null and ${tasks.dueAt} >= ${getStartOfDay(firstDate, zone)}
+      and ${tasks.dueAt} < ${getStartOfDay(endDate, zone)})`,
+  ];
 }
 
-function matchesDue({ due, now, zone }: TaskCriteria): SQL | undefined {
-  const today = toLocalDate(now, zone);
+function matchesDue(criteria: TaskCriteria): SQL | undefined {
+  const { due, now, zone } = criteria;
   switch (due) {
     case undefined:
       return undefined;
     case 'overdue':
-      return and(eq(tasks.status, 'open'), isDueBefore(today, now));
+      return isDueBefore(toLocalDate(now, zone), now);
     case 'today':
-      return isDueWithin(today, 1, zone);
     case 'week':
-      return isDueWithin(today, WEEK_DAY_COUNT, zone);
+      return or(...getDueWindowRanges(due, criteria));
     case 'none':
       return hasNoDueDate;
   }
@@ -51,8 +57,7 @@ function matchesDue({ due, now, zone }: TaskCriteria): SQL | undefined {
 
 function matchesCategory({ categoryIds }: TaskCriteria): SQL | undefined {
   if (categoryIds === null) {
-    return sql`(${tasks.categoryId} is null or ${tasks.categoryId} not in
-      (select ${categories.id} from ${categories} where ${isNull(categories.deletedAt)}))`;
+    return sql`(${tasks.categoryId} is null or ${tasks.categoryId} not in ${LIVE_CATEGORY_IDS})`;
   }
   return categoryIds && isAnyOf(tasks.categoryId, categoryIds);
 }

@@ -39,6 +39,25 @@ async function listTitles(tasks: Task[], filter: TaskFilter) {
   return (await listAllTasks(app, filter)).map((task) => task.title);
 }
 
+/** Returns the query plans of the statements that `read` runs. */
+async function explainQueries(read: (app: TestApp) => Promise<unknown>) {
+  const driver = await createMemorySqlDriver();
+  const execute = jest.fn<ReturnType<SqlDriver['execute']>, Parameters<SqlDriver['execute']>>(
+    (sql, params) => driver.execute(sql, params),
+  );
+  await read(await createTestApp({ sqlDriver: { execute } }));
+  const pageQueries = execute.mock.calls.filter(([sql]) =>
+    /from "tasks".* order by "tasks"."(?:due|completed)_date".* limit/s.test(sql),
+  );
+  return Promise.all(
+    pageQueries.map(async ([sql, params]) =>
+      (await driver.execute(`explain query plan ${sql}`, params)).map((row) => row[3]).join('; '),
+    ),
+  );
+}
+
+const LIVE_CATEGORY = buildCategory();
+
 const DUE_TASKS = [
   buildTask({ title: 'undated' }),
   buildTask({ title: 'next week', dueDate: addDays(START_DATE, 7) }),
@@ -132,33 +151,58 @@ describe('listTasks', () => {
     );
   });
 
-  it('reads every page in index order', async () => {
-    const driver = await createMemorySqlDriver();
-    const execute = jest.fn<ReturnType<SqlDriver['execute']>, Parameters<SqlDriver['execute']>>(
-      (sql, params) => driver.execute(sql, params),
-    );
-    const app = await createTestApp({ sqlDriver: { execute } });
-    for (const cursor of [null, ...DUE_TASKS]) {
-      await app.tasks.listTasks({ status: 'all' }, cursor);
-    }
-
-    const pageQueries = execute.mock.calls.filter(([sql]) =>
-      /from "tasks".* order by "tasks"."(?:due|completed)_date".* limit/s.test(sql),
-    );
-    const plans = await Promise.all(
-      pageQueries.map(async ([sql, params]) =>
-        (await driver.execute(`explain query plan ${sql}`, params)).map((row) => row[3]).join('; '),
-      ),
-    );
+  it('reads every page of open tasks in index order', async () => {
+    const plans = await explainQueries(async (app) => {
+      for (const cursor of [null, ...DUE_TASKS.filter((task) => task.status === 'open')]) {
+        await app.tasks.listTasks({}, cursor);
+      }
+    });
     expect(plans.length).toBeGreaterThan(DUE_TASKS.length);
     expect(
-      plans.filter(
-        (plan) =>
-          !/^\w+ tasks USING INDEX tasks_(?:open_by_due|by_completion|done_search)[^;]*$/.test(
-            plan,
-          ),
-      ),
+      plans.filter((plan) => !/^SEARCH tasks USING INDEX tasks_open_by_due[^;]*$/.test(plan)),
     ).toEqual([]);
+  });
+
+  it.each<TaskFilter>([
+    { categoryId: createId() },
+    { categoryId: UNCATEGORISED },
+    { priority: 'high' },
+    { due: 'today' },
+    { due: 'none' },
+  ])('does not scan the completed tasks for the filter %j', async (filter) => {
+    const plans = await explainQueries((app) =>
+      app.tasks.listTasks({ ...filter, status: 'done' }, null),
+    );
+    expect(plans.join()).toContain('INDEX tasks_done_by_');
+    expect(plans.join()).not.toContain('SCAN tasks');
+  });
+
+  it.each<[TaskFilter, (task: Task) => boolean]>([
+    [{ categoryId: UNCATEGORISED }, (task) => task.categoryId !== LIVE_CATEGORY.id],
+    [{ due: 'today' }, (task) => task.dueDate === START_DATE || task.dueAt === START_TIME],
+    [{ due: 'overdue' }, () => false],
+  ])('pages through the completed tasks that match %j', async (filter, isExpected) => {
+    const app = await createTestApp();
+    const deletedCategory = buildCategory({ deletedAt: START_TIME });
+    await app.insert(categoryTable, [LIVE_CATEGORY, deletedCategory]);
+    const categoryIds = [null, LIVE_CATEGORY.id, deletedCategory.id, createId()];
+    const schedules = [
+      { dueDate: START_DATE },
+      { dueAt: START_TIME },
+      { dueDate: addDays(START_DATE, -1) },
+    ];
+    const tasks = Array.from({ length: 150 }, (_, index) =>
+      buildDoneTask({
+        ...schedules[index % schedules.length],
+        categoryId: categoryIds[index % categoryIds.length],
+        completedAt: START_TIME - index * HOUR_MS,
+      }),
+    );
+    await app.insert(taskTable, tasks);
+
+    const listedTasks = await listAllTasks(app, { ...filter, status: 'done' });
+
+    expect(listedTasks.map(({ id }) => id)).toEqual(tasks.filter(isExpected).map(({ id }) => id));
   });
 });
 

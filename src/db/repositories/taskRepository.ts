@@ -1,4 +1,4 @@
-import { and, desc, gt, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, gt, gte, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'lodash-es';
 import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
 import { getDueDate, type Task } from '../../models/task';
@@ -11,7 +11,8 @@ import {
 import { addDays, getStartOfDay, toLocalDate, type TimeZone } from '../../models/time';
 import type { Reader } from '../createDatabase';
 import type { Stored } from '../RecordTable';
-import { isDoneTask, isOpenTask, tasks } from '../schema/tasks';
+import { isOpenTask, tasks } from '../schema/tasks';
+import { listDoneTasks } from './doneTaskRepository';
 import { hasNoDueDate, isDueBefore, matchesCriteria, type TaskCriteria } from './taskConditions';
 
 const ROW_LIMIT = PAGE_SIZE + 1;
@@ -61,10 +62,17 @@ async function listOpenTasks(
       .orderBy(tasks.dueDate, tasks.dueAt, tasks.sortKey)
       .limit(rowLimit);
   }
-  const ranges = await Promise.all(
-    getDueRanges(cursor, zone).map((range) => readRange(range, ROW_LIMIT)),
-  );
-  const datedTasks = sortBy(ranges.flat(), [
+  async function readDatedRanges([dateOnlyRange, timedRange]: (SQL | undefined)[]): Promise<
+    Task[]
+  > {
+    const dateOnlyTasks = await readRange(dateOnlyRange, ROW_LIMIT);
+    const lastTask = dateOnlyTasks[ROW_LIMIT - 1];
+    // A timed task that is due after a full page of date-only tasks cannot be on this page.
+    const isWithinPage = lastTask && lte(tasks.dueAt, getDeadline(lastTask, zone));
+    return [...dateOnlyTasks, ...(await readRange(and(timedRange, isWithinPage), ROW_LIMIT))];
+  }
+  const dueRanges = getDueRanges(cursor, zone);
+  const datedTasks = sortBy(dueRanges.length === 0 ? [] : await readDatedRanges(dueRanges), [
     (task) => getDeadline(task, zone),
     // The cursor's ranges put a day's timed tasks first, also at its last millisecond.
     (task) => task.dueAt === null,
@@ -78,23 +86,6 @@ async function listOpenTasks(
     isCursorUndated ? gt(tasks.sortKey, getTaskSortKey(cursor)) : undefined,
   );
   return [...datedTasks, ...(await readRange(undatedRange, ROW_LIMIT - datedTasks.length))];
-}
-
-function listDoneTasks(
-  reader: Reader,
-  criteria: TaskCriteria,
-  cursor: TaskCursor | null,
-): Promise<Task[]> {
-  const range =
-    cursor?.status === 'done'
-      ? sql`(${tasks.completedDate}, ${tasks.completedAt}, ${tasks.id}) < (${cursor.completedDate}, ${cursor.completedAt}, ${cursor.id})`
-      : undefined;
-  return reader.orm
-    .select()
-    .from(tasks)
-    .where(and(isDoneTask, range, matchesCriteria(criteria)))
-    .orderBy(desc(tasks.completedDate), desc(tasks.completedAt), desc(tasks.id))
-    .limit(ROW_LIMIT);
 }
 
 /** Lists open tasks by deadline, then open tasks without a date, then done tasks, newest first. */

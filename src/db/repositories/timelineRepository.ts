@@ -1,4 +1,4 @@
-import { and, desc, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { PAGE_SIZE } from '../../models/page';
 import type { CalendarDate, Instant } from '../../models/time';
@@ -10,6 +10,7 @@ import { isDoneTask, tasks } from '../schema/tasks';
 
 /** Each query returns the newest `PAGE_SIZE + 1` items of its kind within these bounds. */
 export interface TimelineBounds {
+  earliestDate: CalendarDate | null;
   latestDate: CalendarDate | null;
   cursor: TimelineCursor | null;
 }
@@ -25,11 +26,22 @@ const ENTRY_KEY = {
 };
 
 /** A cursor implies `latestDate`. With one upper bound, SQLite seeks to it instead of scanning. */
-function isWithinBounds(key: KeyColumns, { latestDate, cursor }: TimelineBounds): SQL | undefined {
+function isBelowUpperBound(
+  key: KeyColumns,
+  { latestDate, cursor }: TimelineBounds,
+): SQL | undefined {
   if (cursor !== null) {
     return sql`(${key.date}, ${key.at}, ${key.id}) < (${cursor.date}, ${cursor.at}, ${cursor.id})`;
   }
   return latestDate === null ? undefined : lte(key.date, latestDate);
+}
+
+function isWithinBounds(key: KeyColumns, bounds: TimelineBounds): SQL | undefined {
+  const { earliestDate } = bounds;
+  return and(
+    isBelowUpperBound(key, bounds),
+    earliestDate === null ? undefined : gte(key.date, earliestDate),
+  );
 }
 
 function getNewestFirstOrder(key: KeyColumns): SQL[] {

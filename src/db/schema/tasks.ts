@@ -40,12 +40,23 @@ export const tasks = sqliteTable(
     index('tasks_open_repeating')
       .on(table.id)
       .where(sql`deleted_at is null and status = 'open' and recurrence is not null`),
-    // Lets a search scan the completed tasks without reading their rows.
+    // Lets a search scan the completed tasks without reading their rows. The query planner counts an
+    // index as covering only when it also holds `deleted_at`.
     index('tasks_done_search')
-      .on(table.completedDate, table.completedAt, table.id, table.searchText)
+      .on(table.completedDate, table.completedAt, table.id, table.searchText, table.deletedAt)
       .where(sql`deleted_at is null and status = 'done'`),
     index('tasks_by_completion')
       .on(table.completedDate, table.completedAt, table.id, table.effort)
+      .where(sql`deleted_at is null and status = 'done'`),
+    // With these three, a filter that few completed tasks match does not scan all the others.
+    index('tasks_done_by_category')
+      .on(table.categoryId, table.completedDate, table.completedAt, table.id)
+      .where(sql`deleted_at is null and status = 'done'`),
+    index('tasks_done_by_priority')
+      .on(table.priority, table.completedDate, table.completedAt, table.id, table.categoryId)
+      .where(sql`deleted_at is null and status = 'done'`),
+    index('tasks_done_by_due')
+      .on(table.dueDate, table.dueAt, table.completedDate, table.completedAt, table.id)
       .where(sql`deleted_at is null and status = 'done'`),
   ],
 );

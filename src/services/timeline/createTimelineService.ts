@@ -5,16 +5,18 @@ import {
   listTaskItems,
   type TimelineBounds,
 } from '../../db/repositories/timelineRepository';
-import { buildPage, type Page } from '../../models/page';
-import {
-  TIMELINE_KINDS,
-  type TimelineCursor,
-  type TimelineFilter,
-  type TimelineItem,
-  type TimelineKind,
+import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
+import type {
+  TimelineCursor,
+  TimelineFilter,
+  TimelineItem,
+  TimelineKind,
 } from '../../models/timeline';
 import type { LockService } from '../locks/createLockService';
 import type { ServiceContext } from '../ServiceContext';
+
+/** The most frequent kind comes first, because its page sets the tightest bound for the others. */
+const READ_ORDER: TimelineKind[] = ['task', 'checkIn', 'entry'];
 
 export interface TimelineService {
   /** Lists by local day, newest first. While the journal is locked, entries have no preview. */
@@ -37,10 +39,14 @@ export function createTimelineService({
 
   return {
     async listItems(filter, cursor) {
-      const kinds = filter.kind === null ? TIMELINE_KINDS : [filter.kind];
-      const bounds = { latestDate: filter.latestDate, cursor };
-      const itemLists = await Promise.all(kinds.map((kind) => listByKind[kind](bounds)));
-      const items = orderBy(itemLists.flat(), ['date', 'at', 'id'], ['desc', 'desc', 'desc']);
+      let items: TimelineItem[] = [];
+      for (const kind of filter.kind === null ? READ_ORDER : [filter.kind]) {
+        // Once the page is full, no item of an earlier day can enter it.
+        const earliestDate = items[PAGE_SIZE]?.date ?? null;
+        const bounds = { earliestDate, latestDate: filter.latestDate, cursor };
+        const kindItems = await listByKind[kind](bounds);
+        items = orderBy([...items, ...kindItems], ['date', 'at', 'id'], ['desc', 'desc', 'desc']);
+      }
       return buildPage(items, ({ date, at, id }) => ({ date, at, id }));
     },
   };
