@@ -36,7 +36,7 @@ export function buildCurrentWriting(context: SampleContext): Partial<SampleData>
         title: `A slow ${weekdayFormat.format(toUtcMidnight(addDays(today, -1)))}`,
         body:
           '<p>We walked to the river after lunch and nobody looked at a phone. ' +
-          'I want more afternoons like this one.</p>' +
+          'I want more afternoons like this one.</p><br>' +
           '<p>The hallway is finally clear, too. It took <b>an hour</b>, after three months of ' +
           'stepping over it.</p>',
         linkedCheckInIds: [getSampleId('checkIn', 'yesterday')],
@@ -58,7 +58,7 @@ export function buildCurrentWriting(context: SampleContext): Partial<SampleData>
       buildEntry('offsite', getMoment(context, -12, 20 * 60 + 15), {
         title: 'Ideas for the offsite',
         body:
-          '<p>The best hour last time was the one with nothing planned.</p>' +
+          '<p>The best hour last time was the one with nothing planned.</p><br>' +
           '<h2>Worth trying</h2>' +
           '<ol><li>Start with a walk.</li><li>No slides before lunch.</li><li>Finish early.</li></ol>' +
           '<blockquote><p>Leave room for the conversation nobody scheduled.</p></blockquote>',

@@ -89,12 +89,37 @@ function generateCompletedTasks(context: SampleContext, day: Day, count: number)
   });
 }
 
-function generateOpenTasks({ now, today, random }: SampleContext, count: number): Draft<Task>[] {
+/** A few open tasks repeat with a daily reminder, some have a time, and most have a date or none. */
+function generateSchedule(context: SampleContext): Partial<Task> {
+  const { today, random } = context;
+  const isRepeating = random.nextBoolean(0.03);
+  const dayOffset = isRepeating ? 1 : random.nextInteger(-10, 120);
+  if (!isRepeating && random.nextBoolean(0.9)) {
+    return { dueDate: random.nextBoolean(0.6) ? addDays(today, dayOffset) : null };
+  }
+  const { at, utcOffset, localDate } = getMoment(
+    context,
+    dayOffset,
+    random.nextInteger(8, 20) * 60,
+  );
+  return {
+    dueAt: at,
+    dueUtcOffset: utcOffset,
+    remindAt: at,
+    remindUtcOffset: utcOffset,
+    recurrence: isRepeating
+      ? { frequency: 'daily', interval: 1, weekdays: [], anchorDate: localDate }
+      : null,
+  };
+}
+
+function generateOpenTasks(context: SampleContext, count: number): Draft<Task>[] {
+  const { now, random } = context;
   return random.pickItems(TASK_TEMPLATES, count).map((template, index) =>
     buildTask(`open/${index}`, {
       ...template,
       ...generateTaskDetails(random),
-      dueDate: random.nextBoolean(0.6) ? addDays(today, random.nextInteger(-10, 120)) : null,
+      ...generateSchedule(context),
       createdAt: now - random.nextInteger(11, 400) * DAY_MS,
     }),
   );
@@ -120,7 +145,7 @@ function generateBody(random: Random): string {
   return times(
     paragraphCount,
     () => `<p>${random.pickItems(ENTRY_SENTENCES, random.nextInteger(2, 6)).join(' ')}</p>`,
-  ).join('');
+  ).join('<br>');
 }
 
 function generateEntry(
