@@ -44,7 +44,7 @@ export const dataTransfer = {
     percentage: '{{percentage}}%',
     cancelled: 'Cancelled. Nothing was added.',
     writeFailed: 'Couldn’t save, so nothing was added',
-    writeFailedDetail: 'Check that your phone has free space, then try again.',
+    writeFailedDetail: 'Free up some space and try again.',
   },
   preview: {
     dateRange: '{{start}} to {{end}}',
@@ -78,7 +78,7 @@ export const dataTransfer = {
   result: {
     imported: 'Your history is here',
     restored: 'Your backup is restored',
-    message: 'Importing this file again won’t add anything twice.',
+    message: 'Importing it again adds nothing twice.',
     keepExport: 'Keep your Day One export',
     keepExportDetail_one: 'Its attachment wasn’t imported.',
     keepExportDetail_other: 'Its {{count, number}} attachments weren’t imported.',
@@ -246,7 +246,7 @@ export const dataTransfer = {
   export: {
     heading: 'Yours to keep',
     message:
-      'One backup file holds your tasks, plans, check-ins and journal, ready to restore on any phone.',
+      'One file holds your check-ins, journal, tasks and plans, ready to restore on any phone.',
     backup: 'Export a backup',
     readable: 'For other apps',
     journal: { name: 'Journal', format: 'Markdown, for any text editor' },

@@ -104,6 +104,12 @@ it('keeps two rows of one minute, with ids that a later export does not change',
   ]);
 });
 
+it('keeps the id of a row when another row of its minute gets its missing mood', () => {
+  const parseRows = (mood) =>
+    parseText(buildDaylioCsv('2025-06-14,,,09:00,good,,,', `2025-06-14,,,09:00,${mood},,,`));
+  expect(parseRows('bad').records.checkIns).toContainEqual(parseRows('').records.checkIns[0]);
+});
+
 it('derives the same id in every time zone', () => {
   const text = buildDaylioCsv('2025-06-14,,,09:00,good,,,');
   const [{ id }] = parseText(text, { zone: createTimeZone('Asia/Tokyo') }).records.checkIns;

@@ -163,6 +163,11 @@ export function* parseDaylioCsv(
     const dates = parseDate(getDateText(row));
     const date = dates[dateOrder] ?? dates.dayFirst ?? dates.monthFirst;
     const minuteOfDay = parseTimeCell(cells.time);
+    // The key has no zone, so it is the same on every device. A skipped row takes its index too, so
+    // that fixing it changes no other id.
+    const minuteKey = `daylio/${date}/${minuteOfDay}`;
+    const indexInMinute = rowCountByMinute.get(minuteKey) ?? 0;
+    rowCountByMinute.set(minuteKey, indexInMinute + 1);
     if (date === null) {
       parsed.warnings.push({ code: 'unreadableDate', line, value: getDateText(row) });
     } else if (minuteOfDay === null) {
@@ -170,10 +175,6 @@ export function* parseDaylioCsv(
     } else if (cells.mood === '') {
       parsed.warnings.push({ code: 'missingMood', line });
     } else {
-      // The key has the wall time and no zone, so that it is the same on every device.
-      const minuteKey = `daylio/${date}/${minuteOfDay}`;
-      const indexInMinute = rowCountByMinute.get(minuteKey) ?? 0;
-      rowCountByMinute.set(minuteKey, indexInMinute + 1);
       const moment = toLocalMoment(toInstant({ date, minuteOfDay }, context.zone), context.zone);
       addCheckIn(parsed, row, { key: `${minuteKey}/${indexInMinute}`, moment }, context);
     }
