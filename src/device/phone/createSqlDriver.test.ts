@@ -21,7 +21,13 @@ test('opens the database once, in WAL mode, on the first statement', async () =>
   await Promise.all([driver.execute('SELECT 1', []), driver.execute('SELECT 2', [])]);
 
   expect(open.mock.calls).toEqual([[{ name: 'evenlark.db' }]]);
-  expect(database.executeSync.mock.calls).toEqual([['PRAGMA journal_mode = WAL']]);
+  expect(database.executeSync).toHaveBeenCalledWith('PRAGMA journal_mode = WAL');
+});
+
+test('keeps temporary tables and statement journals in memory', async () => {
+  await createSqlDriver().execute('SELECT 1', []);
+
+  expect(database.executeSync).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY');
 });
 
 test('binds the parameters and returns rows as arrays', async () => {

@@ -8,6 +8,8 @@ function openDatabase(): DB {
   const database = open({ name: DATABASE_NAME });
   try {
     database.executeSync('PRAGMA journal_mode = WAL');
+    // Before Android 13 SQLite finds no temporary directory, and a large sort or transaction fails.
+    database.executeSync('PRAGMA temp_store = MEMORY');
   } catch (error) {
     database.close();
     throw error;
