@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { pick, saveDocuments } from '@react-native-documents/picker';
 import { Platform, Share } from 'react-native';
@@ -21,7 +22,6 @@ jest.mock('react-native-file-access', () => {
   return {
     Dirs: { CacheDir: fs.mkdtempSync(`${jest.requireActual('node:os').tmpdir()}/evenlark-`) },
     FileSystem: {
-      appendFile: fs.promises.appendFile,
       cp: fs.promises.copyFile,
       exists: async (path) => fs.existsSync(path),
       mkdir: (path) => fs.promises.mkdir(path, { recursive: true }),
@@ -46,6 +46,7 @@ const CANCELLATION = { code: 'OPERATION_CANCELED' };
 const EXPORT = { name: 'My export.json', mimeType: 'application/json', textChunks: ['["é', '"]'] };
 
 const nativeDevice = createNativeStub({
+  appendText: (path, text) => appendFile(path, text),
   decodeUtf8: async (base64) => Buffer.from(base64, 'base64').toString(),
 });
 
@@ -116,6 +117,13 @@ test('shares the joined chunks on iOS, and then deletes the copy', async () => {
 
   expect(await createFileAccess(nativeDevice).shareFile(EXPORT)).toBe('shared');
   expect(sharedText).toBe('["é"]');
+  expect(readdirSync(TRANSFER_DIRECTORY)).toEqual([]);
+});
+
+test('rejects when the disk is full, and deletes the partial copy', async () => {
+  const fullDevice = createNativeStub({ appendText: () => Promise.reject(new Error('ENOSPC')) });
+
+  await expect(createFileAccess(fullDevice).shareFile(EXPORT)).rejects.toThrow('ENOSPC');
   expect(readdirSync(TRANSFER_DIRECTORY)).toEqual([]);
 });
 

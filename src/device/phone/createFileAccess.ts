@@ -96,7 +96,8 @@ export function createFileAccess(nativeDevice: NativeDevice): FileAccess {
       try {
         await FileSystem.writeFile(path, '');
         for await (const chunk of file.textChunks) {
-          await FileSystem.appendFile(path, chunk);
+          // On iOS, FileSystem.appendFile raises an uncaught exception when the disk is full.
+          await nativeDevice.appendText(path, chunk);
         }
         return await presentFile(path, file);
       } finally {

@@ -20,6 +20,8 @@ export interface Spec extends TurboModule {
   setPrivacyCoverEnabled(isEnabled: boolean): void;
   /** Replaces malformed sequences with U+FFFD. */
   decodeUtf8(base64: string): Promise<string>;
+  /** Appends `text` as UTF-8 to the existing file at `path`. Rejects when the disk is full. */
+  appendText(path: string, text: string): Promise<void>;
   /** Emitted when the time or the time zone is set. */
   readonly onTimeChange: CodegenTypes.EventEmitter<void>;
 }
