@@ -13,6 +13,7 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
 
+    <!-- Every string is English, so a right-to-left system language must not mirror the layout. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -20,10 +21,10 @@
         android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        tools:replace="android:allowBackup">
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
