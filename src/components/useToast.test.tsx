@@ -56,6 +56,15 @@ it('gives a replacement toast its own full timeout', async () => {
   expect(screen.queryByText('Deleted')).toBeNull();
 });
 
+it('extends the timeout while VoiceOver is on', async () => {
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
+  await showUndoToast();
+  await act(() => jest.advanceTimersByTimeAsync(29_000));
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+  advanceTime(1000);
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 it('does not re-render the caller', async () => {
   const { onRender } = await showUndoToast();
   expect(onRender).toHaveBeenCalledTimes(1);

@@ -9,6 +9,7 @@ import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { useAnnounce } from '../useAnnounce';
 import type { Toast } from './overlayStore';
+import { useAccessibleTimeout } from './useAccessibleTimeout';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 7000;
@@ -29,18 +30,14 @@ export function ToastBar({ toast, onHide }: ToastBarProps): ReactNode {
     transform: [{ translateY: (1 - progress.get()) * 12 }],
   }));
   useAnnounce(message);
+  useAccessibleTimeout(
+    onHide,
+    hasActions || tone === 'danger' ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+  );
 
   useEffect(() => {
     progress.set(withSpring(1, motion.spring));
   }, [progress]);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      onHide,
-      hasActions || tone === 'danger' ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [hasActions, onHide, tone]);
 
   return (
     <Animated.View role="status" style={[styles.bar, enterStyle]}>
