@@ -13,11 +13,12 @@ import { taskScreens } from '../screens/tasks/routes';
 import { todayScreens } from '../screens/today/routes';
 import { widgetScreens } from '../screens/widgets/routes';
 import { MainScreen } from './MainScreen';
+import { popInsteadOfReorder } from './popInsteadOfReorder';
 import { Stack } from './Stack';
 
 export function RootStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={popInsteadOfReorder}>
       <Stack.Screen name="Main" component={MainScreen} />
       {checkInScreens}
       {dataTransferScreens}
