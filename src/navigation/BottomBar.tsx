@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useToastClearance } from '../components/overlay/useToastClearance';
@@ -26,6 +26,8 @@ interface BottomBarProps {
   onPressAdd: () => void;
 }
 
+// iOS has no trait for the tab role, so VoiceOver would read a tab as static text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const BUTTON_RISE = 8;
 // The largest scale at which "Timeline" fits its tab at a width of 320.
 const MAX_LABEL_SCALE = 1.2;
@@ -42,7 +44,7 @@ export function BottomBar({ activeTab, onSelectTab, onPressAdd }: BottomBarProps
     const tone = isActive ? 'primary' : 'muted';
     return (
       <Pressable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isActive}
         aria-label={t(`tabs.${tab}`)}
         onPress={() => onSelectTab(tab)}

@@ -38,18 +38,21 @@ export function TabNavigator({ renderBar, ...options }: TabNavigatorProps): Reac
 
   return (
     <NavigationContent>
-      {state.routes
-        .filter((route) => visitedTabs.includes(route.name))
-        .map((route) => (
-          <View
-            key={route.key}
-            aria-hidden={route.name !== activeTab}
-            collapsable={false}
-            style={route.name === activeTab ? styles.activeTab : styles.inactiveTab}
-          >
-            {descriptors[route.key]?.render()}
-          </View>
-        ))}
+      <View style={styles.tabs}>
+        {state.routes
+          .filter((route) => visitedTabs.includes(route.name))
+          .map((route) => (
+            <View
+              key={route.key}
+              testID="tab-content"
+              aria-hidden={route.name !== activeTab}
+              collapsable={false}
+              style={[StyleSheet.absoluteFill, route.name !== activeTab && styles.inactiveTab]}
+            >
+              {descriptors[route.key]?.render()}
+            </View>
+          ))}
+      </View>
       {renderBar({
         activeTab,
         onSelectTab: (tab) =>
@@ -60,6 +63,7 @@ export function TabNavigator({ renderBar, ...options }: TabNavigatorProps): Reac
 }
 
 const styles = StyleSheet.create({
-  activeTab: { flex: 1 },
-  inactiveTab: { display: 'none' },
+  tabs: { flex: 1 },
+  // With `display: 'none'` iOS destroys the native views, and a FlashList measures its rows as 0.
+  inactiveTab: { opacity: 0, pointerEvents: 'none' },
 });
