@@ -103,6 +103,8 @@ export function TaskList({
       {() =>
         items.length === 0 ? (
           <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.emptyContent}
           >
