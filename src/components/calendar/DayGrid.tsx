@@ -69,7 +69,14 @@ export function DayGrid({
         onPress={() => onSelectDate(date)}
         style={cellStyle}
       >
-        <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
+        <View
+          style={[
+            styles.day,
+            getMarker && styles.markedDay,
+            isToday && styles.today,
+            isSelected && styles.selected,
+          ]}
+        >
           <Text
             variant={isSelected || isToday ? 'bodyStrong' : 'body'}
             tone={isSelected ? 'onPrimary' : unselectedTone}
@@ -126,5 +133,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   markedCell: { height: sizes.touchTarget + MARKER_SIZE - spacing.xs },
-  marker: { height: MARKER_SIZE, marginTop: -6 },
+  markedDay: { width: 34, height: 34 },
+  marker: { height: MARKER_SIZE, marginTop: 2 },
 }));
