@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../e2e/support/fixtures';
+import { leaveApp, setAuthenticatorMode, turnLocksOn } from '../e2e/support/lockActions';
 
 const SAMPLE_DAY = { sampleData: 'month', startTime: '2027-01-11T10:00:00Z' } as const;
 
@@ -97,4 +98,44 @@ test('widget settings', async ({ openApp, page, capture }) => {
   await app.evaluate(({ services }) => services.locks.updateSettings({ isAppLockOn: true }));
   await expect(page.getByText('Titles and moods are hidden')).toBeVisible();
   await capture('widgets-hidden');
+});
+
+test('notification and widget settings with large text', async ({ openApp, page, capture }) => {
+  const app = await openApp({ ...SAMPLE_DAY, fontScale: 2 });
+  await app.evaluate(({ device }) => {
+    device.billing.renewSubscription();
+    device.notifier.setAllowsExactAlarms(false);
+  });
+  await openSettings(page, /^Notifications/);
+  await page.getByRole('switch', { name: 'Daily check-in reminder' }).click();
+  await capture('notifications-large-text');
+  await page.getByText('Sounds and banners').scrollIntoViewIfNeeded();
+  await capture('notifications-end-large-text');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: /^Widgets/ }).click();
+  await expect(page.getByRole('group', { name: 'Today' })).toBeVisible();
+  await capture('widgets-large-text');
+  await page.getByRole('group', { name: 'Mood Check-ins' }).scrollIntoViewIfNeeded();
+  await capture('widgets-plus-large-text');
+});
+
+test('locks with large text', async ({ openApp, page, capture }) => {
+  const app = await openApp({ fontScale: 2 });
+  await turnLocksOn(app, { isAppLockOn: true, isJournalLockOn: true });
+  await openSettings(page);
+  await page.getByRole('switch', { name: 'Journal lock' }).scrollIntoViewIfNeeded();
+  await capture('settings-locks-large-text');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await leaveApp(app);
+  await expect(page.getByText('Unlock failed')).toBeVisible();
+  await capture('lock-app-large-text');
+
+  await setAuthenticatorMode(app, 'success');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await setAuthenticatorMode(app, 'cancelled');
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await expect(page.getByText('Your journal is locked')).toBeVisible();
+  await capture('lock-journal-large-text');
 });

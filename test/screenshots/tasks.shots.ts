@@ -135,6 +135,21 @@ test('categories', async ({ openApp, page, capture }) => {
   await capture('category-editor');
 });
 
+test('task picker', async ({ openApp, page, capture }) => {
+  await openApp({ sampleData: 'month' });
+  await page.getByRole('button', { name: 'Add to plan', exact: true }).click();
+  await page.getByRole('searchbox', { name: 'Search or create a task' }).fill('re');
+  await expect(page.getByRole('button', { name: 'Create “re”' })).toBeVisible();
+  await capture('task-picker-search');
+});
+
+test('quick add with large text', async ({ openApp, page, capture }) => {
+  await openApp({ fontScale: 2 });
+  await page.getByRole('button', { name: 'Quick add' }).click();
+  await page.getByRole('textbox', { name: 'Task title' }).fill('Gym every Mon and Thu 7am #health');
+  await capture('quick-add-large-text');
+});
+
 test('quick add', async ({ openApp, page, capture }) => {
   await openApp({ sampleData: 'month' });
   await page.getByRole('button', { name: 'Quick add' }).click();

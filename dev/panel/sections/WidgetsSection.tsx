@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { FocusWidgetPreview } from '../../../src/components/widget/FocusWidgetPreview';
 import { MoodWidgetPreview } from '../../../src/components/widget/MoodWidgetPreview';
 import { TodayWidgetPreview } from '../../../src/components/widget/TodayWidgetPreview';
+import { WIDGET_SIZE } from '../../../src/components/widget/WidgetFrame';
 import type { Services } from '../../../src/createServices';
 import { DeviceContext } from '../../../src/hooks/useDevice';
 import { FormatterContext } from '../../../src/hooks/useFormatter';
@@ -46,11 +47,10 @@ function HomeScreen({ device, services }: WidgetsProps): ReactElement | null {
       <FormatterContext value={createFormatter(device.locale, services.i18n.t)}>
         <ThemeProvider appearance={appearance}>
           <TodayWidgetPreview snapshot={snapshot} />
-          <View style={{ flexDirection: 'row', gap: 8, marginTop: 8 }}>
-            <FocusWidgetPreview snapshot={snapshot} style={{ flex: 1 }} />
+          <View style={{ gap: 8, marginTop: 8 }}>
+            <FocusWidgetPreview snapshot={snapshot} style={{ width: WIDGET_SIZE }} />
             <MoodWidgetPreview
               snapshot={snapshot}
-              style={{ flex: 1 }}
               renderButton={(mood, face) => (
                 <button
                   type="button"

@@ -4,8 +4,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { EffortBars } from '../artwork/EffortBars';
 import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
@@ -14,12 +15,15 @@ import { PriorityFlag } from './PriorityFlag';
 import type { TaskSummary } from './useTaskSummary';
 
 const DETAIL_ICON_SIZE = 13;
+const TITLE_LINE_COUNT = 2;
 
 /** Everything in a task's row after its checkbox. The parent lays it out horizontally. */
 export function TaskRowContent({ summary }: { summary: TaskSummary }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('tasks');
   const { task, category, reason, dateLabel, isOverdue, doneStepCount } = summary;
+  const { fontScale } = useWindowDimensions();
+  const iconSize = DETAIL_ICON_SIZE * Math.min(fontScale, COMPACT_FONT_SCALE);
   const isDone = task.status === 'done';
 
   return (
@@ -28,7 +32,7 @@ export function TaskRowContent({ summary }: { summary: TaskSummary }): ReactNode
         <Text
           variant="bodyMedium"
           tone={isDone ? 'muted' : 'default'}
-          numberOfLines={2}
+          numberOfLines={Math.round(TITLE_LINE_COUNT * fontScale)}
           style={isDone && styles.doneTitle}
         >
           {task.title}
@@ -56,14 +60,12 @@ export function TaskRowContent({ summary }: { summary: TaskSummary }): ReactNode
               {dateLabel}
             </Text>
           )}
-          {task.recurrence !== null && <Icon icon={Repeat} size={DETAIL_ICON_SIZE} tone="muted" />}
-          {task.remindAt !== null && !isDone && (
-            <Icon icon={Bell} size={DETAIL_ICON_SIZE} tone="muted" />
-          )}
-          {task.notes !== '' && <Icon icon={TextAlignStart} size={DETAIL_ICON_SIZE} tone="muted" />}
+          {task.recurrence !== null && <Icon icon={Repeat} size={iconSize} tone="muted" />}
+          {task.remindAt !== null && !isDone && <Icon icon={Bell} size={iconSize} tone="muted" />}
+          {task.notes !== '' && <Icon icon={TextAlignStart} size={iconSize} tone="muted" />}
           {task.checklist.length > 0 && (
             <View style={styles.detail}>
-              <Icon icon={ListChecks} size={DETAIL_ICON_SIZE} tone="muted" />
+              <Icon icon={ListChecks} size={iconSize} tone="muted" />
               <Text variant="secondary" tone="muted">
                 {t('row.checklistProgress', {
                   doneCount: doneStepCount,

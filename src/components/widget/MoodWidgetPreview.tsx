@@ -11,7 +11,7 @@ import { MoodFace } from '../artwork/MoodFace';
 import { Text } from '../Text';
 import { PlusWidgetFrame, type WidgetPreviewProps } from './WidgetFrame';
 
-const BUTTON_FACE_SIZE = 21;
+const BUTTON_FACE_SIZE = 40;
 
 interface MoodWidgetPreviewProps extends WidgetPreviewProps {
   /** Wraps each of the five faces, for a preview whose buttons work. */
@@ -46,7 +46,7 @@ function LatestCheckIn({ snapshot }: { snapshot: WidgetSnapshot }): ReactNode {
   );
 }
 
-/** Mirrors the native Mood Check-ins widget. */
+/** Mirrors the native Mood Check-ins widget, which has the medium size only. */
 export function MoodWidgetPreview({
   snapshot,
   style,
@@ -78,7 +78,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    paddingVertical: spacing.xs,
+    justifyContent: 'space-around',
+    paddingTop: spacing.sm,
   },
 }));

@@ -42,7 +42,15 @@ export function TodayWidgetPreview({ snapshot, style }: WidgetPreviewProps): Rea
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 32 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    minHeight: 32,
+  },
   circle: {
     width: 16,
     height: 16,
@@ -50,5 +58,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
   },
-  title: { flex: 1 },
+  // With large text the detail wraps, instead of taking the title's width.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 }));

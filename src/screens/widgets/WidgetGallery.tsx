@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { FocusWidgetPreview } from '../../components/widget/FocusWidgetPreview';
 import { MoodWidgetPreview } from '../../components/widget/MoodWidgetPreview';
 import { TodayWidgetPreview } from '../../components/widget/TodayWidgetPreview';
+import { WIDGET_SIZE } from '../../components/widget/WidgetFrame';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDevice } from '../../hooks/useDevice';
 import { useIsPlusActive } from '../../hooks/useIsPlusActive';
@@ -35,13 +36,14 @@ export function WidgetGallery({ snapshot }: { snapshot: WidgetSnapshot }): React
   const navigation = useAppNavigation();
   const { billing } = useDevice();
   const isPlusActive = useIsPlusActive();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <>
       <SectionLabel label={t('settings.freeLabel')} />
       <View style={styles.wallpaper}>
         <Figure name="today">
-          <TodayWidgetPreview snapshot={snapshot} />
+          <TodayWidgetPreview snapshot={snapshot} style={styles.medium} />
         </Figure>
       </View>
       {/* Without a store the launcher does not offer the Plus widgets either. */}
@@ -50,10 +52,13 @@ export function WidgetGallery({ snapshot }: { snapshot: WidgetSnapshot }): React
           <SectionLabel label={t('settings.plusLabel')} />
           <View style={styles.wallpaper}>
             <Figure name="focus">
-              <FocusWidgetPreview snapshot={snapshot} />
+              <FocusWidgetPreview
+                snapshot={snapshot}
+                style={{ width: WIDGET_SIZE * fontScale, maxWidth: '100%' }}
+              />
             </Figure>
             <Figure name="mood">
-              <MoodWidgetPreview snapshot={snapshot} />
+              <MoodWidgetPreview snapshot={snapshot} style={styles.medium} />
             </Figure>
           </View>
           {!isPlusActive && (
@@ -73,15 +78,16 @@ export function WidgetGallery({ snapshot }: { snapshot: WidgetSnapshot }): React
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   // The tint stands for a wallpaper. It extends into the gutter, so the widgets keep their width.
   wallpaper: {
-    flexDirection: 'row',
-    gap: spacing.sm,
+    gap: spacing.xl,
     marginHorizontal: -spacing.sm,
     padding: spacing.sm,
     paddingBottom: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.surfaceMuted,
   },
-  figure: { flex: 1, gap: spacing.sm },
-  caption: { paddingHorizontal: spacing.md },
+  // The caption goes beside a small widget, and wraps below a medium one.
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.sm },
+  medium: { width: '100%' },
+  caption: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.md },
   plusButton: { marginTop: spacing.lg },
 }));
