@@ -6,7 +6,7 @@ function listCheckIns(app: RunningApp) {
   return app.evaluate(async ({ services }) => (await services.checkIns.listCheckIns(null)).items);
 }
 
-test('logs a mood with one tap, takes it back, and adds details', async ({ openApp, page }) => {
+test('logs a mood with one tap, undoes it, and adds details', async ({ openApp, page }) => {
   const app = await openApp();
   await getButton(page, 'Log mood: Low').click();
   await getButton(page, 'Undo').click();
@@ -98,7 +98,45 @@ test('deletes a check-in with Undo', async ({ openApp, page }) => {
   await expect(row).toBeVisible();
 });
 
-test('says so when the check-in to edit is gone', async ({ openApp, page }) => {
+test('opens a linked entry from the editor, and keeps the unsaved note', async ({
+  openApp,
+  page,
+}) => {
+  await openApp({ sampleData: 'month' });
+  const note = page.getByRole('textbox', { name: 'Note' });
+  await openTimeline(page);
+  await page
+    .getByRole('button', { name: /Grateful · Family/ })
+    .first()
+    .click();
+  await note.fill('By the river');
+
+  await page.getByRole('button', { name: /^A slow Tuesday/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('A slow Tuesday');
+  await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
+
+  await expect(note).toHaveValue('By the river');
+});
+
+test('hides the linked entries while the journal is locked', async ({ openApp, page }) => {
+  const app = await openApp({ sampleData: 'month' });
+  await openTimeline(page);
+  await page
+    .getByRole('button', { name: /Grateful · Family/ })
+    .first()
+    .click();
+  await expect(getButton(page, 'Delete check-in')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^A slow Tuesday/ })).toBeVisible();
+
+  await app.evaluate(async ({ services }) => {
+    await services.locks.updateSettings({ isJournalLockOn: true });
+    services.locks.lockJournal();
+  });
+
+  await expect(page.getByText('A slow Tuesday')).toHaveCount(0);
+});
+
+test('shows a message when the check-in to edit is deleted', async ({ openApp, page }) => {
   const app = await openApp();
   await getButton(page, 'Log mood: Low').click();
   await expect(getButton(page, 'Add details')).toBeVisible();

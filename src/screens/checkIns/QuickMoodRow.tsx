@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { MoodFace } from '../../components/artwork/MoodFace';
 import { Card } from '../../components/Card';
 import { Pressable } from '../../components/Pressable';
@@ -15,7 +15,7 @@ import { createStyles } from '../../theme/createStyles';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 /** One tap on a face saves a check-in. */
-export function QuickMoodRow({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function QuickMoodRow(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['checkIns', 'common']);
   const moodNames = useMoodNames();
@@ -40,7 +40,7 @@ export function QuickMoodRow({ style }: { style?: StyleProp<ViewStyle> }): React
   }
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.faces}>
         {MOODS.map((mood) => (
           <Pressable

@@ -29,7 +29,7 @@ export function TagField({ control, kind, suggestions, inlineCount }: TagFieldPr
   const { field } = useController({ control, name: kind });
   const [sheetMode, setSheetMode] = useState<'browse' | 'add' | null>(null);
   const [isOverLimit, setIsOverLimit] = useState(false);
-  // A tag that was selected once stays in view, so that deselecting it can be taken back.
+  // A tag that was selected once stays visible, so that it can be selected again.
   const [pinnedTags, setPinnedTags] = useState(field.value);
   const limitMessage = isOverLimit && (
     <InlineMessage tone="danger" message={t('tags.tooMany', { limit: MAX_TAG_COUNT })} />

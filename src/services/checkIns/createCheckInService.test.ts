@@ -1,6 +1,7 @@
 import { times } from 'lodash-es';
 import { buildCheckIn, START_DATE, START_TIME } from '../../../test/builders';
 import { createTestApp } from '../../../test/createTestApp';
+import { eraseRecords } from '../../db/repositories/recordRepository';
 import { checkInTable } from '../../db/tables/checkInTable';
 import { PAGE_SIZE } from '../../models/page';
 import { DAY_MS, MINUTE_MS, SECOND_MS, toWallTime } from '../../models/time';
@@ -58,7 +59,7 @@ describe('logMood', () => {
     expect((await checkIns.listCheckIns(null)).items).toMatchObject([{ mood: 4, at: START_TIME }]);
   });
 
-  it('adds another check-in later on', async () => {
+  it('creates another check-in after the correction window', async () => {
     const { checkIns, device } = await createTestApp();
     await checkIns.logMood(2);
     device.clock.advance(MINUTE_MS);
@@ -68,7 +69,7 @@ describe('logMood', () => {
     expect((await checkIns.listCheckIns(null)).items).toMatchObject([{ mood: 4 }, { mood: 2 }]);
   });
 
-  it('leaves a check-in alone once it has details', async () => {
+  it('does not change a check-in that has details', async () => {
     const { checkIns } = await createTestApp();
     const { id } = await checkIns.updateCheckIn(await checkIns.logMood(2), { note: 'Long day' });
 
@@ -77,7 +78,7 @@ describe('logMood', () => {
     expect(await checkIns.getCheckIn(id)).toMatchObject({ mood: 2 });
   });
 
-  it('does not bring back a discarded check-in', async () => {
+  it('does not restore a discarded check-in', async () => {
     const { checkIns } = await createTestApp();
     const { id } = await checkIns.logMood(2);
     await checkIns.discardCheckIn(id);
@@ -89,7 +90,30 @@ describe('logMood', () => {
   });
 });
 
+describe('discardCheckIn', () => {
+  it('leaves a check-in that has a note restorable', async () => {
+    const { checkIns } = await createTestApp();
+    const checkIn = await checkIns.logMood(2);
+    await checkIns.updateCheckIn(checkIn, { note: 'Added before Undo' });
+
+    await checkIns.discardCheckIn(checkIn.id);
+    await checkIns.undeleteCheckIn(checkIn.id);
+
+    expect(await checkIns.getCheckIn(checkIn.id)).toMatchObject({ note: 'Added before Undo' });
+  });
+});
+
 describe('updateCheckIn', () => {
+  it('keeps updatedAt without changes, so that an edit from another device still wins', async () => {
+    const { checkIns, device } = await createTestApp();
+    const checkIn = await checkIns.createCheckIn({ mood: 4 });
+    device.clock.advance(MINUTE_MS);
+
+    await checkIns.updateCheckIn(checkIn, {});
+
+    expect(await checkIns.getCheckIn(checkIn.id)).toMatchObject({ updatedAt: checkIn.updatedAt });
+  });
+
   it('moves the check-in to the day of its new time', async () => {
     const { checkIns } = await createTestApp();
     const checkIn = await checkIns.createCheckIn({ mood: 4 });
@@ -111,9 +135,12 @@ describe('updateCheckIn', () => {
   });
 
   it('saves an edit of a check-in that was erased while the editor was open', async () => {
-    const { checkIns } = await createTestApp();
+    const { checkIns, database } = await createTestApp();
     const original = await checkIns.createCheckIn({ mood: 4, feelings: ['Calm'] });
-    await checkIns.discardCheckIn(original.id);
+    await checkIns.deleteCheckIn(original.id);
+    await database.runTransaction((transaction) =>
+      eraseRecords(transaction, checkInTable, [original.id]),
+    );
 
     await checkIns.updateCheckIn(original, { note: 'Still here' });
 

@@ -1,3 +1,5 @@
+import { isEmpty } from 'lodash-es';
+import type { Transaction } from '../../db/createDatabase';
 import {
   findLatestCheckInOn,
   listCheckIns,
@@ -11,7 +13,6 @@ import {
   saveRecords,
   undeleteRecords,
 } from '../../db/repositories/recordRepository';
-import type { Transaction } from '../../db/createDatabase';
 import { checkInTable } from '../../db/tables/checkInTable';
 import { EMPTY_CHECK_IN, type CheckIn, type CheckInFields } from '../../models/checkIn';
 import type { Mood } from '../../models/mood';
@@ -47,7 +48,7 @@ export interface CheckInService {
   updateCheckIn(original: CheckIn, changes: Partial<CheckInFields>): Promise<CheckIn>;
   deleteCheckIn(id: string): Promise<void>;
   undeleteCheckIn(id: string): Promise<void>;
-  /** Takes back a check-in that was just created. It does not appear in Recently deleted. */
+  /** Undoes `logMood`. The check-in is restorable only when it has a note or a tag. */
   discardCheckIn(id: string): Promise<void>;
   getCheckIn(id: string): Promise<CheckIn | null>;
   getLatestCheckInOn(date: CalendarDate): Promise<CheckIn | null>;
@@ -68,6 +69,10 @@ async function saveCheckIn(transaction: Transaction, draft: Draft<CheckIn>): Pro
     },
   ]);
   return checkIn as CheckIn;
+}
+
+function hasDetails({ note, feelings, influences }: CheckIn): boolean {
+  return note !== '' || feelings.length > 0 || influences.length > 0;
 }
 
 export function createCheckInService({ database, device }: ServiceContext): CheckInService {
@@ -99,7 +104,9 @@ export function createCheckInService({ database, device }: ServiceContext): Chec
     updateCheckIn: (original, changes) =>
       database.runTransaction(async (transaction) => {
         const stored = await findRecord(transaction, checkInTable, original.id);
-        return saveCheckIn(transaction, { ...(stored ?? original), ...changes });
+        return stored !== null && isEmpty(changes)
+          ? stored
+          : saveCheckIn(transaction, { ...(stored ?? original), ...changes });
       }),
     deleteCheckIn: (id) =>
       database.runTransaction((transaction) => deleteRecords(transaction, checkInTable, [id])),
@@ -107,8 +114,11 @@ export function createCheckInService({ database, device }: ServiceContext): Chec
       database.runTransaction((transaction) => undeleteRecords(transaction, checkInTable, [id])),
     discardCheckIn: (id) =>
       database.runTransaction(async (transaction) => {
+        const checkIn = await findRecord(transaction, checkInTable, id);
         await deleteRecords(transaction, checkInTable, [id]);
-        await eraseRecords(transaction, checkInTable, [id]);
+        if (checkIn !== null && !hasDetails(checkIn)) {
+          await eraseRecords(transaction, checkInTable, [id]);
+        }
       }),
     getCheckIn: (id) => findRecord(database, checkInTable, id),
     getLatestCheckInOn: (date) => findLatestCheckInOn(database, date),
