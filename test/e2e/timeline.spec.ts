@@ -19,7 +19,12 @@ test('jumps between days and weeks, and filters by kind', async ({ openApp, page
   await openApp({ sampleData: 'month' });
   await openTimeline(page);
 
-  await getButton(page, 'Previous week').click();
+  await page.getByRole('button', { name: /go to a day/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: / 3 March/ })
+    .click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('radio', { name: / 1 March/ }).click();
   await expect(page.getByRole('heading', { name: / 1 March/ })).toBeInViewport();
 
@@ -34,6 +39,21 @@ test('jumps between days and weeks, and filters by kind', async ({ openApp, page
   await page.getByRole('radio', { name: 'Completed tasks' }).click();
   await expect(page.getByRole('button', { name: /Send the invoice/ }).first()).toBeVisible();
   await expect(page.getByRole('button', { name: /Ran before breakfast/ })).toBeHidden();
+});
+
+test('opens a completed task and a journal entry', async ({ openApp, page }) => {
+  await openApp({ sampleData: 'month' });
+  await openTimeline(page);
+
+  await page
+    .getByRole('button', { name: /^Send the invoice.*Completed/ })
+    .first()
+    .click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Send the invoice');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('button', { name: /We walked to the river/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(/^A slow /);
 });
 
 test('loads older pages, and the week strip follows the list', async ({ openApp, page }) => {

@@ -2,7 +2,7 @@ export const timeline = {
   title: 'Timeline',
   insights: 'Insights',
   goToDay: 'Go to a day',
-  chooseDay: '{{month}}, go to a day',
+  chooseDay: 'Timeline, {{month}}, go to a day',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   backToToday: 'Back to today',

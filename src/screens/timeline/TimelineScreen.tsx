@@ -1,9 +1,10 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MoodCalendarSheet } from '../../components/checkIn/MoodCalendarSheet';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
@@ -11,8 +12,9 @@ import { TabScreen } from '../../components/TabScreen';
 import { useScreenStyles } from '../../components/useScreenStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
+import { useFormatter } from '../../hooks/useFormatter';
+import { KindFilterButton } from './KindFilterButton';
 import { TimelineList } from './TimelineList';
-import { TimelineToolbar } from './TimelineToolbar';
 import { useTimelinePosition } from './useTimelinePosition';
 import { WeekStrip } from './WeekStrip';
 
@@ -24,12 +26,20 @@ export function TimelineScreen(): ReactNode {
   const { filter, jumpCount, selectedDate, selectDate, selectKind, setVisibleDate } =
     useTimelinePosition(today);
   const clearKind = useCallback(() => selectKind(null), [selectKind]);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const month = useFormatter().formatMonthAndYear(selectedDate);
 
   return (
     <TabScreen
       title={t('title')}
+      eyebrow={month}
+      eyebrowAction={{
+        accessibilityLabel: t('chooseDay', { month }),
+        onPress: () => setIsCalendarOpen(true),
+      }}
       actions={
         <>
+          <KindFilterButton kind={filter.kind} onSelectKind={selectKind} />
           <IconButton
             icon={ChartColumn}
             accessibilityLabel={t('insights')}
@@ -43,13 +53,6 @@ export function TimelineScreen(): ReactNode {
         </>
       }
     >
-      <TimelineToolbar
-        selectedDate={selectedDate}
-        today={today}
-        kind={filter.kind}
-        onSelectDate={selectDate}
-        onSelectKind={selectKind}
-      />
       <WeekStrip selectedDate={selectedDate} today={today} onSelectDate={selectDate} />
       <View style={screenStyles.gutter}>
         <ChipGroup layout="scroll">
@@ -72,6 +75,14 @@ export function TimelineScreen(): ReactNode {
         onVisibleDateChange={setVisibleDate}
         onClearKind={clearKind}
       />
+      {isCalendarOpen && (
+        <MoodCalendarSheet
+          title={t('goToDay')}
+          initialDate={selectedDate}
+          onSelectDate={selectDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -40,6 +40,10 @@ export function WeekStrip({ selectedDate, today, onSelectDate }: WeekStripProps)
       }
     },
   });
+  const weekActions = [
+    { name: 'previousWeek', label: t('previousWeek') },
+    ...(endDate < today ? [{ name: 'nextWeek', label: t('nextWeek') }] : []),
+  ];
 
   function renderDay(date: CalendarDate): ReactNode {
     const mood = moodByDate[date] ?? null;
@@ -53,6 +57,10 @@ export function WeekStrip({ selectedDate, today, onSelectDate }: WeekStripProps)
           date: formatter.formatLongDate(date, today),
           mood: mood === null ? t('noCheckIn') : moodNames[mood],
         })}
+        accessibilityActions={weekActions}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onSelectDate(addDays(selectedDate, actionName === 'previousWeek' ? -7 : 7))
+        }
         onPress={() => onSelectDate(date)}
         style={[styles.day, isSelected && styles.selected]}
       >
