@@ -1,5 +1,5 @@
 import { clamp, sortBy } from 'lodash-es';
-import type { Mood } from './mood';
+import { MOODS, type Mood } from './mood';
 import { PLAN_EFFORT_LIMIT } from './plan';
 import { EFFORT_POINTS, getDueDate, type Task } from './task';
 import { getTaskSortKey } from './taskList';
@@ -10,7 +10,7 @@ export const DUE_SOON_DAY_COUNT = 3;
 const LONG_WAIT_DAY_COUNT = 7;
 
 const DEFAULT_BUDGETS: Record<Mood, number> = { 1: 3, 2: 4, 3: 6, 4: 8, 5: 9 };
-export const MOOD_WITHOUT_CHECK_IN: Mood = 3;
+const MOOD_WITHOUT_CHECK_IN: Mood = 3;
 
 /** What planning may know about an open task. It has no notes and no checklist. */
 export type PlanCandidate = Pick<
@@ -21,7 +21,6 @@ export type PlanCandidate = Pick<
 export interface PlanningDay {
   /** The day to plan. */
   date: CalendarDate;
-  today: CalendarDate;
   zone: TimeZone;
 }
 
@@ -35,22 +34,19 @@ export interface Pace {
 }
 
 export type PlanReason =
-  | { kind: 'overdue' | 'waiting'; dayCount: number }
-  | {
-      kind:
-        | 'due'
-        | 'dueEarlier'
-        | 'dueOnDay'
-        | 'dueSoon'
-        | 'highPriority'
-        | 'mediumPriority'
-        | 'quick'
-        | 'fits';
-    };
+  | { kind: 'waiting'; dayCount: number }
+  | { kind: 'overdue' | 'due' | 'dueSoon' | 'highPriority' | 'mediumPriority' | 'quick' | 'fits' };
 
 export function getDailyEffort({ mood, usualEffort }: Pace): number {
   const effort = usualEffort ?? DEFAULT_BUDGETS[mood ?? MOOD_WITHOUT_CHECK_IN];
   return clamp(Math.round(effort), EFFORT_POINTS.small, PLAN_EFFORT_LIMIT);
+}
+
+/** Returns the lowest mood whose default budget covers the day's, and at most the day's own mood. */
+export function getPaceLevel(pace: Pace): Mood {
+  const mood = pace.mood ?? MOOD_WITHOUT_CHECK_IN;
+  const dailyEffort = getDailyEffort(pace);
+  return MOODS.find((level) => level < mood && DEFAULT_BUDGETS[level] >= dailyEffort) ?? mood;
 }
 
 /** Returns the effort that is left to plan. It is at least one small task's. */
@@ -101,13 +97,8 @@ export function fillBudget(
 /** Returns the strongest of the criteria that ranked `candidate`. */
 export function getPlanReason(candidate: PlanCandidate, day: PlanningDay): PlanReason {
   const daysUntilDue = countDaysUntilDue(candidate, day);
-  // A reason is stored, so that of a later day must be true both now and on that day.
-  const isAhead = day.date > day.today;
-  if (daysUntilDue < 0) {
-    return isAhead ? { kind: 'dueEarlier' } : { kind: 'overdue', dayCount: -daysUntilDue };
-  }
-  if (daysUntilDue === 0) {
-    return { kind: isAhead ? 'dueOnDay' : 'due' };
+  if (daysUntilDue <= 0) {
+    return { kind: daysUntilDue < 0 ? 'overdue' : 'due' };
   }
   if (daysUntilDue <= DUE_SOON_DAY_COUNT) {
     return { kind: 'dueSoon' };

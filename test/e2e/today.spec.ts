@@ -16,6 +16,10 @@ async function dragBy(page: Page, target: Locator, offset: { x?: number; y?: num
 
 /** Presses `target` until the list lifts its row, which dims the row of `otherTitle`. */
 async function liftRow(page: Page, target: Locator, otherTitle: string) {
+  // The list ignores presses until it has measured its rows and positioned them absolutely.
+  await expect(
+    page.locator('[style*="position: absolute"][style*="z-index"]').filter({ has: target }),
+  ).toBeVisible();
   await target.hover();
   await page.mouse.down();
   await expect(
@@ -140,17 +144,37 @@ test('plans tomorrow the evening before', async ({ openApp, page }) => {
   await expectPlanTitles(page, ['Pack']);
 });
 
-test('carries chosen items over, then offers the tasks due today', async ({ openApp, page }) => {
+test('returns from another day to today on the link of a widget', async ({ openApp, page }) => {
+  const app = await openApp();
+  await createTasks(app, [{ title: 'Call bank' }], TODAY);
+
+  // The second link is equal to the first, and must still apply.
+  for (const day of ['Tomorrow', 'Yesterday']) {
+    await pressButton(page, /Choose a day$/);
+    await pressButton(page, day);
+    await expectPlanTitles(page, []);
+
+    await app.evaluate(({ device }) => device.links.openUrl('evenlark://today'));
+
+    await expectPlanTitles(page, ['Call bank']);
+  }
+});
+
+test('carries chosen items over in their order, then offers the tasks due today', async ({
+  openApp,
+  page,
+}) => {
   const app = await openApp();
   await createTasks(app, THREE_TASKS, '2027-03-09');
   await createTasks(app, [{ title: 'Due', dueDate: TODAY }]);
 
   await pressButton(page, 'Choose');
+  await page.getByRole('checkbox', { name: 'Third' }).click();
   await page.getByRole('checkbox', { name: 'Second' }).click();
-  await pressButton(page, 'Add 1 to today');
+  await pressButton(page, 'Add 2 to today');
   await pressButton(page, 'Add it');
 
-  await expectPlanTitles(page, ['Second', 'Due']);
+  await expectPlanTitles(page, ['Second', 'Third', 'Due']);
   await expect(page.getByRole('button', { name: /^Leave/ })).toBeHidden();
 });
 

@@ -38,7 +38,7 @@ test('empty', async ({ openApp, page, capture }) => {
   await pressButton(page, 'Build my plan');
   await expect(page.getByText('Nothing to plan yet')).toBeVisible();
   await capture('plan-review-empty');
-  await pressButton(page, 'Discard');
+  await pressButton(page, 'Close');
 
   await app.evaluate(async ({ device, services }) => {
     device.planModel.setAvailability('unsupported');
@@ -107,6 +107,31 @@ test('large text', async ({ openApp, page, capture }) => {
   await pressButton(page, 'Build my plan');
   await expect(page.getByText('In this order')).toBeVisible();
   await capture('plan-review-large-text');
+});
+
+test('no room left', async ({ openApp, page, capture }) => {
+  const app = await openApp();
+  const title = 'Go through last year’s receipts and send the tax return to the accountant';
+  await createTasks(app, [{ title, effort: 'large', dueDate: TODAY }]);
+  const doneIds = await createTasks(app, [{ title: 'Pay rent' }], TODAY);
+  await app.evaluate(async ({ services }, taskIds) => {
+    await services.tasks.completeTasks(taskIds);
+    await services.checkIns.createCheckIn({ mood: 1 });
+  }, doneIds);
+  await pressButton(page, 'Build my plan');
+  await expect(page.getByText('Nothing small enough for now')).toBeVisible();
+  await capture('plan-review-nothing-fits');
+});
+
+test.describe('12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('widest check-in chip', async ({ openApp, page, capture }) => {
+    const app = await openApp({ sampleData: 'longTitles', startTime: '2027-01-11T10:48:00Z' });
+    await app.evaluate(({ services }) => services.checkIns.createCheckIn({ mood: 1 }));
+    await expect(page.getByText(/^Awful · 10:48/)).toBeVisible();
+    await capture('today-long-titles');
+  });
 });
 
 test('absent task and finished plan', async ({ openApp, page, capture }) => {

@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { difference } from 'lodash-es';
+import { partition } from 'lodash-es';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -55,11 +55,12 @@ function OfferContent({ date, offer }: { date: CalendarDate; offer: PlanOffer })
     return t('offer.carryOver', { count, day });
   }
 
-  function answerOffer(acceptedIds: string[]): void {
+  function answerOffer(selectedIds: string[]): void {
+    const [acceptedIds, declinedIds] = partition(taskIds, (id) => selectedIds.includes(id));
     setIsChoosing(false);
     runAction(async () => {
       await plans.addTasks(date, acceptedIds);
-      await plans.declineTasks(date, difference(taskIds, acceptedIds));
+      await plans.declineTasks(date, declinedIds);
     });
   }
 

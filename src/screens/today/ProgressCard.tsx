@@ -4,18 +4,18 @@ import { useWindowDimensions, View } from 'react-native';
 import { SunArc } from '../../components/artwork/SunArc';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { getPlanTotals } from '../../models/plan';
+import { getPlanTotals, PLAN_EFFORT_LIMIT } from '../../models/plan';
 import type { CalendarDate } from '../../models/time';
 import { createStyles } from '../../theme/createStyles';
-import { EffortTotal, EffortWarning } from './EffortTotal';
+import { EffortWarning } from './EffortWarning';
 import { LatestCheckInChip } from './LatestCheckInChip';
 import { usePlanEntries } from './usePlanEntries';
 
-// With less width than this, scaled by the text size, the texts wrap below the arc.
-const MIN_TEXT_WIDTH = 116;
-// In a narrow window a smaller arc leaves room for the check-in chip's time.
+// The texts wrap below the arc when the widest check-in chip, "Awful · 10:48 AM", would not fit.
+const CHIP_LABEL_WIDTH = 108;
+const CHIP_FRAME_WIDTH = 50;
 const NARROW_WINDOW_WIDTH = 360;
-const NARROW_ARC_WIDTH = 100;
+const NARROW_ARC_WIDTH = 92;
 
 interface ProgressCardProps {
   date: CalendarDate;
@@ -36,6 +36,7 @@ export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
   }
   const { completedCount, totalCount, effortPoints } = getPlanTotals(entries);
   const openCount = totalCount - completedCount;
+  const isOverLimit = effortPoints > PLAN_EFFORT_LIMIT;
 
   function getHeadline(): string {
     if (totalCount === 0) {
@@ -60,9 +61,14 @@ export function ProgressCard({ date, today }: ProgressCardProps): ReactNode {
           totalCount={totalCount}
           accessibilityLabel={t('progress.label', { completedCount, totalCount })}
         />
-        <View style={[styles.texts, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.texts, { minWidth: CHIP_FRAME_WIDTH + CHIP_LABEL_WIDTH * fontScale }]}>
           <Text variant="headline">{getHeadline()}</Text>
-          <EffortTotal points={effortPoints} />
+          <Text
+            variant={isOverLimit ? 'secondaryStrong' : 'secondary'}
+            tone={isOverLimit ? 'warning' : 'muted'}
+          >
+            {t('effort.total', { points: effortPoints, limit: PLAN_EFFORT_LIMIT })}
+          </Text>
           <LatestCheckInChip date={date} />
         </View>
       </Card>

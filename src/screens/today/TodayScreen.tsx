@@ -9,8 +9,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useDevice } from '../../hooks/useDevice';
 import { useFormatter } from '../../hooks/useFormatter';
-import { addDays, countDaysBetween, toLocalWallTime, type CalendarDate } from '../../models/time';
+import { addDays, countDaysBetween, toLocalWallTime } from '../../models/time';
 import { DayPlan } from './DayPlan';
+import { useSelectedDate } from './useSelectedDate';
 
 function getDayPart(minuteOfDay: number): 'morning' | 'afternoon' | 'evening' {
   const hour = minuteOfDay / 60;
@@ -28,9 +29,7 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const dayPart = useClockValue((now) => getDayPart(toLocalWallTime(now, clock).minuteOfDay));
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
-  // A selection lasts for the day on which it was made, so each new day opens on its own plan.
-  const [selection, setSelection] = useState<{ date: CalendarDate; madeOn: CalendarDate }>();
-  const date = selection?.madeOn === today ? selection.date : today;
+  const { date, selectDate } = useSelectedDate(today);
 
   const longDate = formatter.formatLongDate(date, today);
   const otherDayTitle =
@@ -62,7 +61,7 @@ export function TodayScreen(): ReactNode {
         </>
       }
     >
-      <DayPlan key={date} date={date} today={today} onShowToday={() => setSelection(undefined)} />
+      <DayPlan key={date} date={date} today={today} onShowToday={() => selectDate(today)} />
       <DateTimeSheet
         isOpen={isSwitcherOpen}
         title={t('daySwitcher.title')}
@@ -73,7 +72,7 @@ export function TodayScreen(): ReactNode {
           { label: t('common:dates.today'), date: today },
           { label: t('common:dates.tomorrow'), date: addDays(today, 1) },
         ]}
-        onConfirm={(value) => setSelection({ date: value.date, madeOn: today })}
+        onConfirm={(value) => selectDate(value.date)}
         onClose={() => setIsSwitcherOpen(false)}
       />
     </TabScreen>

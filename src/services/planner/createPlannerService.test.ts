@@ -45,21 +45,21 @@ describe('ranking', () => {
     ];
 
     expect(listRows((await proposeFor(tasks)).entries)).toEqual([
-      ['Late', 'Due 3 days ago, so it goes early'],
-      ['Today', 'Due today'],
-      ['Soon', 'Due soon, so a head start helps'],
+      ['Late', 'Goes early, to get it off your mind'],
+      ['Today', 'Worth finishing before the day ends'],
+      ['Soon', 'A head start will help'],
       ['Important', 'You marked it high priority'],
       ['Old', 'On your list for 20 days'],
       ['New', 'A quick win'],
     ]);
   });
 
-  it('gives a plan for tomorrow reasons that do not say "today"', async () => {
+  it('compares due dates with the planned day, not with today', async () => {
     const tomorrow = addDays(START_DATE, 1);
 
     const { entries } = await proposeFor([buildTask({ dueDate: tomorrow })], null, tomorrow);
 
-    expect(listRows(entries)).toEqual([['Call bank', 'Planned for its due date']]);
+    expect(listRows(entries)).toEqual([['Call bank', 'Worth finishing before the day ends']]);
   });
 
   it('leaves a repeating task out until its day', async () => {
@@ -82,7 +82,7 @@ describe('ranking', () => {
     const { entries, alsoDue } = await proposeFor(tasks, 1);
 
     expect(entries.map(({ task }) => task.title)).toEqual(['First', 'Small']);
-    expect(listRows(alsoDue)).toEqual([['Too large', 'Due today']]);
+    expect(listRows(alsoDue)).toEqual([['Too large', 'Worth finishing before the day ends']]);
   });
 });
 

@@ -50,10 +50,11 @@ export async function readPlanningInput(
   date: CalendarDate,
   clock: Clock,
 ): Promise<PlanningInput> {
-  const day = { date, today: toLocalDate(clock.getTime(), clock), zone: clock };
+  const day = { date, zone: clock };
+  const today = toLocalDate(clock.getTime(), clock);
   const recentMoods = await listRecentMoods(reader, date);
   const mood = recentMoods.find(({ localDate }) => localDate === date)?.score ?? null;
-  const paces = mood === null ? [] : await listPaceByMood(reader, day.today);
+  const paces = mood === null ? [] : await listPaceByMood(reader, today);
   const doneEntries = (await listPlanEntries(reader, date)).filter(isEntryDone);
   return {
     day,

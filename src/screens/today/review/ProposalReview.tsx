@@ -12,16 +12,17 @@ import { TaskPickerSheet } from '../../../components/task/TaskPickerSheet';
 import { useScreenStyles } from '../../../components/useScreenStyles';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useToday } from '../../../hooks/useClock';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
-import { getPlanTotals } from '../../../models/plan';
 import type { CalendarDate } from '../../../models/time';
 import type { PlanProposal } from '../../../services/planner/planProposal';
 import { createStyles } from '../../../theme/createStyles';
 import { EditableEntryList } from '../planList/EditableEntryList';
 import type { ProposalSource } from '../routes';
 import { OmittedEntries } from './OmittedEntries';
-import { PaceCard } from './PaceCard';
 import { ProposalRow } from './ProposalRow';
+import { ProposalSummary } from './ProposalSummary';
 import { ReviewFooter } from './ReviewFooter';
 import { useProposalDraft } from './useProposalDraft';
 
@@ -44,6 +45,8 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
   const screenStyles = useScreenStyles();
   const { t } = useTranslation(['today', 'common']);
   const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
   const { planner } = useServices();
   const runAction = useAction();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -52,7 +55,10 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const { entries } = draft;
+  const isEmpty = entries.length === 0;
   const emptyReason = getEmptyReason(proposal);
+  // A proposal that is accepted after midnight belongs to the new day.
+  const planDate = date > today ? date : today;
 
   const addButton = (
     <Button
@@ -93,27 +99,23 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
       title={title}
       onClose={() => navigation.goBack()}
       footer={
-        <ReviewFooter
-          date={date}
-          source={source}
-          entries={entries}
-          onFinish={() => setIsFinished(true)}
-        />
+        !isEmpty && (
+          <ReviewFooter
+            date={planDate}
+            source={source}
+            entries={entries}
+            onFinish={() => setIsFinished(true)}
+          />
+        )
       }
     >
       <Animated.ScrollView
         ref={scrollRef}
         contentContainerStyle={[screenStyles.listContent, styles.content]}
       >
-        {(proposal.hasCandidates || entries.length > 0) && (
-          <PaceCard
-            pace={proposal.pace}
-            source={source}
-            effortPoints={getPlanTotals(entries).effortPoints}
-          />
-        )}
-        {entries.length === 0 ? (
+        {isEmpty ? (
           <EmptyState
+            size={draft.removed.length + draft.alsoDue.length > 0 ? 'compact' : 'regular'}
             illustration="plan"
             title={t(`review.${emptyReason}.title`)}
             message={t(`review.${emptyReason}.message`)}
@@ -122,8 +124,15 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
           </EmptyState>
         ) : (
           <>
+            <ProposalSummary pace={proposal.pace} source={source} entries={entries} />
             <SectionLabel
-              label={t('review.heading')}
+              label={
+                planDate === today
+                  ? t('review.heading')
+                  : t('review.otherDayHeading', {
+                      day: formatter.formatDayHeading(planDate, today),
+                    })
+              }
               action={{
                 label: t(isEditing ? 'common:done' : 'common:edit'),
                 onPress: () => setIsEditing(!isEditing),
@@ -158,7 +167,7 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
         }
         onClose={() => setIsPickerOpen(false)}
       />
-      <DiscardGuard hasUnsavedChanges={draft.isEdited} isFinished={isFinished} />
+      <DiscardGuard hasUnsavedChanges={draft.isEdited && !isEmpty} isFinished={isFinished} />
     </StackScreen>
   );
 }

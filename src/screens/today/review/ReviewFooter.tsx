@@ -57,7 +57,6 @@ export function ReviewFooter({ date, source, entries, onFinish }: ReviewFooterPr
       />
       <Button
         label={t('review.accept')}
-        isDisabled={entries.length === 0}
         style={styles.accept}
         onPress={() => runAction(acceptProposal)}
       />

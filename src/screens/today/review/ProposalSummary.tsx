@@ -7,38 +7,46 @@ import { MoodFace } from '../../../components/artwork/MoodFace';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useMoodNames } from '../../../hooks/useMoodNames';
-import { getDailyEffort, MOOD_WITHOUT_CHECK_IN, type Pace } from '../../../models/planner';
+import { getPlanTotals, type PlanEntry } from '../../../models/plan';
+import { getDailyEffort, getPaceLevel, type Pace } from '../../../models/planner';
 import { createStyles } from '../../../theme/createStyles';
-import { EffortTotal, EffortWarning } from '../EffortTotal';
+import { EffortWarning } from '../EffortWarning';
 import type { ProposalSource } from '../routes';
 
 const ARTWORK_SIZE = 44;
 
-interface PaceCardProps {
+interface ProposalSummaryProps {
   pace: Pace;
   source: ProposalSource;
-  effortPoints: number;
+  entries: PlanEntry[];
 }
 
 /** Says how large the proposal is, and why. */
-export function PaceCard({ pace, source, effortPoints }: PaceCardProps): ReactNode {
+export function ProposalSummary({ pace, source, entries }: ProposalSummaryProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['today', 'aiPlan']);
   const moodNames = useMoodNames();
   const { mood, usualEffort, completedEffort } = pace;
+  const { totalCount, effortPoints } = getPlanTotals(entries);
+  const dailyEffort = getDailyEffort(pace);
 
   function describeBudget(): string {
-    const points = t('pace.points', { count: getDailyEffort(pace) });
+    const values = { dailyEffort: t('pace.points', { count: dailyEffort }) };
     if (mood === null) {
-      return t('pace.withoutMood', { points });
+      return t('pace.withoutMood', values);
     }
-    const values = { points, mood: moodNames[mood] };
-    return t(usualEffort === null ? 'pace.initial' : 'pace.learned', values);
+    return t(usualEffort === null ? 'pace.initial' : 'pace.learned', {
+      ...values,
+      mood: moodNames[mood],
+    });
   }
 
   const explanation = compact([
     describeBudget(),
-    completedEffort > 0 && t('pace.completed', { points: completedEffort }),
+    completedEffort > 0 &&
+      (completedEffort < dailyEffort
+        ? t('pace.completed', { count: completedEffort })
+        : t('pace.exceeded')),
     source === 'ai' && t('aiPlan:madeOnDevice'),
   ]).join(' ');
 
@@ -53,14 +61,20 @@ export function PaceCard({ pace, source, effortPoints }: PaceCardProps): ReactNo
           )}
           <View style={styles.titles}>
             <Text variant="headline" role="heading">
-              {t('pace.titles', { returnObjects: true })[mood ?? MOOD_WITHOUT_CHECK_IN]}
+              {t('pace.titles', { returnObjects: true })[getPaceLevel(pace)]}
             </Text>
-            <EffortTotal points={effortPoints} />
+            <Text variant="secondary" tone="muted">
+              {t('pace.total', {
+                tasks: t('pace.taskCount', { count: totalCount }),
+                points: t('pace.effortPoints', { count: effortPoints }),
+              })}
+            </Text>
           </View>
         </View>
         <Text variant="secondary">{explanation}</Text>
       </Card>
-      <EffortWarning points={effortPoints} />
+      {/* Completed items stay in the plan, so they count towards its limit. */}
+      <EffortWarning points={effortPoints + completedEffort} />
     </View>
   );
 }
