@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
+import { StepScreen } from '../../components/StepScreen';
 import { useToast } from '../../components/useToast';
 import { useExclusiveAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -16,7 +17,6 @@ import {
 } from '../../models/imports/ImportError';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ExportKind } from '../../services/backup/createBackupService';
-import { StepScreen } from '../sync/StepScreen';
 import { COLLECTION_ICONS } from './transferIcons';
 
 const READABLE_EXPORTS = [

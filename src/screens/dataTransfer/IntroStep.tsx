@@ -6,9 +6,9 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Sheet } from '../../components/Sheet';
+import { StepScreen } from '../../components/StepScreen';
 import { Text } from '../../components/Text';
 import type { ImportSource } from '../../models/imports/ParsedImport';
-import { StepScreen } from '../sync/StepScreen';
 import { SOURCE_ICONS } from './transferIcons';
 
 interface IntroStepProps {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { StepScreen } from '../../components/StepScreen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RecordCounts } from '../../models/backup/RecordSet';
 import type { ImportPreview } from '../../services/imports/createImportService';
-import { StepScreen } from '../sync/StepScreen';
 import { CountRows } from './CountRows';
 
 const DESTINATIONS = {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { InlineMessage } from '../../components/InlineMessage';
+import { StepScreen } from '../../components/StepScreen';
 import { useExclusiveAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { RecoveryKeyPanel } from './RecoveryKeyPanel';
-import { StepScreen } from './StepScreen';
 
 interface SaveKeyScreenProps {
   onBack?: () => void;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../device/Clock';
 import type { Steps } from '../../models/imports/ParsedImport';
-import { createYielder } from '../sync/createYielder';
+import { createYielder } from '../createYielder';
 
 export interface ProgressOptions {
   /** Once it is aborted, the operation rejects at its next step. */

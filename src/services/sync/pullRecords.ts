@@ -6,7 +6,7 @@ import {
 } from '../../db/repositories/quarantineRepository';
 import { listTablesOfType } from '../../db/repositories/syncQueueRepository';
 import { getCursor, saveCursor } from '../../db/repositories/syncSessionRepository';
-import { createYielder } from './createYielder';
+import { createYielder } from '../createYielder';
 import { mergeRecords } from './mergeRecords';
 import { decryptRecord, type DecryptedRecord } from './recordCipher';
 import { commitIfRunning, getAcknowledgedRevision, type SyncChannel } from './SyncChannel';

@@ -8,7 +8,7 @@ import {
   type QueuedRow,
 } from '../../db/repositories/syncQueueRepository';
 import { hasSyncReason } from '../../models/SyncError';
-import { createYielder } from './createYielder';
+import { createYielder } from '../createYielder';
 import { encryptRecord } from './recordCipher';
 import {
   assertRunning,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
+import { StepScreen } from '../../../components/StepScreen';
 import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/routes';
 import { RecoveryKeyPanel } from '../RecoveryKeyPanel';
 import { SaveKeyScreen } from '../SaveKeyScreen';
-import { StepScreen } from '../StepScreen';
 import { useIsKeyUnsaved } from '../useSyncStatus';
 
 export function RecoveryKeyScreen({ navigation }: ScreenProps<'RecoveryKey'>): ReactNode {

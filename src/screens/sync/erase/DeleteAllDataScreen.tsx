@@ -7,10 +7,10 @@ import { CheckMark } from '../../../components/CheckMark';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { StepScreen } from '../../../components/StepScreen';
 import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/routes';
 import { LocalCountRows } from '../LocalCountRows';
-import { StepScreen } from '../StepScreen';
 import { EraseButton, type SyncedCopiesChoice } from './EraseButton';
 import { KeepCopiesStep } from './KeepCopiesStep';
 

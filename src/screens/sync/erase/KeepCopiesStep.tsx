@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../../components/Banner';
+import { StepScreen } from '../../../components/StepScreen';
 import { useServices } from '../../../hooks/useServices';
 import { SYNC_TYPES } from '../../../models/record';
 import { RecoveryKeyPanel } from '../RecoveryKeyPanel';
-import { StepScreen } from '../StepScreen';
 import { useQueueCounts } from '../useSyncStatus';
 import { EraseButton } from './EraseButton';
 

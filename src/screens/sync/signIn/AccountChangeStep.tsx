@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
+import { StepScreen } from '../../../components/StepScreen';
 import { LocalCountRows } from '../LocalCountRows';
-import { StepScreen } from '../StepScreen';
 import { useSyncAction } from '../useSyncAction';
 import type { StepProps } from './StepProps';
 

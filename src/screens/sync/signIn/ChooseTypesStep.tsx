@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { StepScreen } from '../../../components/StepScreen';
 import { useExclusiveAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { listEnabledTypes, type SyncSettings, type SyncToggles } from '../../../store/syncSettings';
-import { StepScreen } from '../StepScreen';
 import { SyncSwitchRow } from '../SyncSwitchRow';
 
 /** Keeps a choice that the user has already made. Journal is never suggested. */

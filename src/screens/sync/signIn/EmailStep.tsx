@@ -8,11 +8,11 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { RowGroup } from '../../../components/RowGroup';
+import { StepScreen } from '../../../components/StepScreen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
 import { useDevice } from '../../../hooks/useDevice';
 import { createSignInSchema, type SignInIssue } from '../../../models/signIn';
-import { StepScreen } from '../StepScreen';
 import { useSyncAction } from '../useSyncAction';
 import type { StepProps } from './StepProps';
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { StepScreen } from '../../../components/StepScreen';
 import { TextField } from '../../../components/TextField';
-import { StepScreen } from '../StepScreen';
 import { useSyncAction } from '../useSyncAction';
 import type { StepProps } from './StepProps';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { StepScreen } from '../../../components/StepScreen';
 import { TextField } from '../../../components/TextField';
 import { LocalCountRows } from '../LocalCountRows';
-import { StepScreen } from '../StepScreen';
 import { useSyncAction } from '../useSyncAction';
 import type { StepProps } from './StepProps';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { StepScreen } from '../StepScreen';
+import { StepScreen } from '../../../components/StepScreen';
 import type { StepProps } from './StepProps';
 
 export function LostKeyStep({ flow, onBack }: StepProps): ReactNode {

@@ -1,4 +1,4 @@
-import type { Clock } from '../../device/Clock';
+import type { Clock } from '../device/Clock';
 
 const TIME_SLICE_MS = 12;
 /** Reading the monotonic clock is a native call, so it is not read for every record. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Illustration, type IllustrationName } from '../../components/artwork/Illustration';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { Text } from '../../components/Text';
-import { useAnnounce } from '../../components/useAnnounce';
-import { createStyles } from '../../theme/createStyles';
+import { Illustration, type IllustrationName } from './artwork/Illustration';
+import { ScrollScreen } from './ScrollScreen';
+import { Text } from './Text';
+import { useAnnounce } from './useAnnounce';
+import { createStyles } from '../theme/createStyles';
 
 /** Below this window height, the illustration would push the step's controls out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 700;
