@@ -3,6 +3,7 @@ import { marked } from 'marked';
 import {
   convertHtmlToText,
   escapeHtmlText,
+  mergePlainText,
   sanitizeJournalHtml,
   toEditorHtml,
 } from './journalHtml';
@@ -145,6 +146,20 @@ describe('properties', () => {
         }
       }),
       PARAMETERS,
+    );
+  });
+});
+
+describe('mergePlainText', () => {
+  const storedText = 'Café 😀\nOne bold & <plain>\n\na\n\nb\nSaid\n\ntwice';
+
+  it('returns the same HTML for the same text', () => {
+    expect(mergePlainText(STORED_BODY, storedText)).toBe(STORED_BODY);
+  });
+
+  it('adds new lines as escaped paragraphs', () => {
+    expect(mergePlainText(STORED_BODY, `${storedText}\n<b>\nconstructor`)).toBe(
+      `${STORED_BODY}<p>&lt;b&gt;</p><p>constructor</p>`,
     );
   });
 });

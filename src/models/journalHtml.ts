@@ -1,4 +1,4 @@
-import { dropRightWhile } from 'lodash-es';
+import { dropRightWhile, groupBy } from 'lodash-es';
 import { parseJournalLines, type JournalLine, type LineKind, type TextRun } from './journalLines';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -49,16 +49,8 @@ function serializeLine({ kind, runs }: JournalLine): string {
   return content === '' ? '<br>' : `<${tag}>${content}</${tag}>`;
 }
 
-/**
- * Rewrites any HTML in the subset that the iOS, Android and web editors all read back unchanged: no
- * attributes, no nested blocks, and `<br>` only for a blank line. It keeps all text and link
- * addresses, returns '' when there are none, and is idempotent.
- */
-export function sanitizeJournalHtml(html: string): string {
-  const lines = dropRightWhile(
-    parseJournalLines(html).map(normalizeLine),
-    (line) => line.runs.length === 0,
-  );
+function serializeLines(sourceLines: JournalLine[]): string {
+  const lines = dropRightWhile(sourceLines.map(normalizeLine), (line) => line.runs.length === 0);
   return lines
     .map((line, index) => {
       const { kind } = line;
@@ -68,6 +60,32 @@ export function sanitizeJournalHtml(html: string): string {
       return opening + serializeLine(line) + closing;
     })
     .join('');
+}
+
+/**
+ * Rewrites any HTML in the subset that the iOS, Android and web editors all read back unchanged: no
+ * attributes, no nested blocks, and `<br>` only for a blank line. It keeps all text and link
+ * addresses, returns '' when there are none, and is idempotent.
+ */
+export function sanitizeJournalHtml(html: string): string {
+  return serializeLines(parseJournalLines(html));
+}
+
+/** Returns `text` as HTML. Each line that also occurs in `previousHtml` keeps its formatting. */
+export function mergePlainText(previousHtml: string, text: string): string {
+  const getKey = (lineText: string): string => lineText.trim().replace(/\s+/g, ' ');
+  const previousLines = new Map(
+    Object.entries(groupBy(parseJournalLines(previousHtml), (line) => getKey(getLineText(line)))),
+  );
+  return serializeLines(
+    text.split('\n').map(
+      (lineText) =>
+        previousLines.get(getKey(lineText))?.shift() ?? {
+          kind: 'p',
+          runs: [{ text: lineText, styles: [] }],
+        },
+    ),
+  );
 }
 
 /** Returns the text of `html`, with one line per block and no blank lines. */

@@ -1,9 +1,9 @@
 import type { EntryFields } from '../models/journalEntry';
 
 export interface EntryEditorState {
-  /** The input as typed. `body` is the editor's own HTML until a save sanitizes it. */
+  /** The input as typed. `body` is the text input's own HTML, as the latest save read it. */
   fields: EntryFields;
-  /** The body that the text input was loaded with. Only `reload` and `restoreVersion` change it. */
+  /** The body that the text input was loaded with. It changes only with `loadCount`. */
   loadedBody: string;
   /** Increases when the text input must be loaded again. */
   loadCount: number;
@@ -11,6 +11,6 @@ export interface EntryEditorState {
   hasUnsavedChanges: boolean;
   hasSaveFailed: boolean;
   isBodyTooLong: boolean;
-  /** The stored text was changed from elsewhere after the editor loaded it. */
-  isOutdated: boolean;
+  /** What sync or another editor did to the stored entry after this editor loaded it. */
+  externalChange: 'edited' | 'deleted' | null;
 }

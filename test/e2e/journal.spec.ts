@@ -21,13 +21,24 @@ test('keeps formatted text when the app is ended in the background', async ({ op
   await page.getByRole('checkbox', { name: 'Bold' }).click();
   await expect(getBodyInput(page)).toBeFocused();
   await page.keyboard.type('Second');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await page.keyboard.type('\nThird');
   await app.evaluate(({ device }) => device.lifecycle.enterBackground());
-  const body = '<p>First &lt;one&gt;</p><p><b>Second</b></p>';
+  const body = expect.stringMatching('^<p>First &lt;one&gt;</p><p><b>Second</b></p>.*Third');
   await expect.poll(() => listEntries(app)).toMatchObject([{ body }]);
   await app.restart();
   await openJournal(page);
   await getButton(page, /First <one> Second/).click();
-  await expect(getBodyInput(page).locator('b')).toHaveText('Second');
+  await expect(getBodyInput(page).locator('b').first()).toHaveText('Second');
+});
+
+test('saves a change of formatting alone', async ({ openApp, page }) => {
+  const app = await openApp();
+  await openNewEntry(page);
+  await page.keyboard.type('Plans');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Heading' }).click();
+  await expect.poll(() => listEntries(app)).toMatchObject([{ body: '<h2>Plans</h2>' }]);
 });
 
 test('writes nothing for an untouched new entry or an opened one', async ({ openApp, page }) => {
@@ -71,6 +82,20 @@ test('links a task in both directions', async ({ openApp, page }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
   await getButton(page, 'Open Call bank').click();
   await expect(getButton(page, /^Money worries/)).toBeVisible();
+});
+
+test('shows an edit that was made through a linked task', async ({ openApp, page }) => {
+  await openApp({ sampleData: 'month' });
+  await openJournal(page);
+  await getButton(page, /^A slow Tuesday/).click();
+  await getButton(page, 'Open Clear out the hallway').click();
+  await getButton(page, /^A slow Tuesday/).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('A slower Tuesday');
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /^A slower Tuesday/)).toBeVisible();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Open Clear out the hallway')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('A slower Tuesday');
 });
 
 test('restores the text from before a large deletion', async ({ openApp, page }) => {

@@ -36,6 +36,8 @@ export const journal = {
     saveFailedDetail: 'Your text is still here. Is your phone full?',
     outdated: 'Changed elsewhere',
     showLatest: 'Show latest',
+    deletedElsewhere: 'Deleted elsewhere',
+    keepEntry: 'Keep entry',
     unavailableTitle: 'This entry isn’t here',
     unavailableMessage: 'It was deleted, or it isn’t on this phone.',
   },

@@ -5,8 +5,9 @@ import { waitUntil } from '../../../test/waitUntil';
 import { journalEntryTable } from '../../db/tables/journalEntryTable';
 import { MAX_ENTRY_BODY_LENGTH, MAX_ENTRY_TITLE_LENGTH } from '../../models/journalEntry';
 import { toEditorHtml } from '../../models/journalHtml';
+import { LARGE_DELETION_LENGTH } from '../../models/journalVersion';
 import { DAY_MS } from '../../models/time';
-import { LARGE_DELETION_LENGTH } from './entryWrites';
+import { mergeRecords } from '../sync/mergeRecords';
 
 async function openEditor(fields?) {
   const app = await createTestApp();
@@ -98,6 +99,71 @@ describe('autosave', () => {
   });
 });
 
+describe('body edits', () => {
+  const readWithoutResponse = () => new Promise(() => undefined);
+
+  it('serializes the body once for many keystrokes', async () => {
+    const { editor, getStored } = await openEditor();
+    const readHtml = jest.fn(async () => '<html><p><b>abc</b></p></html>');
+    ['a', 'ab', 'abc'].forEach((text) => editor.changeBody({ text, readHtml }));
+    await editor.save();
+    expect((await getStored())?.body).toBe('<p><b>abc</b></p>');
+    expect(readHtml).toHaveBeenCalledTimes(1);
+  });
+
+  it('includes a keystroke that arrives while the body is serialized', async () => {
+    const { editor, getStored } = await openEditor();
+    editor.changeBody({
+      text: 'a',
+      async readHtml() {
+        editor.changeBody({ text: 'ab', readHtml: async () => '<p>ab</p>' });
+        return '<p>a</p>';
+      },
+    });
+    await editor.save();
+    expect((await getStored())?.body).toBe('<p>ab</p>');
+  });
+
+  it('saves the plain text when the app enters the background during a read', async () => {
+    const { app, editor, getStored } = await openEditor({ body: '<h2>One</h2>' });
+    editor.changeBody({
+      text: 'One\nTwo',
+      readHtml() {
+        app.device.lifecycle.enterBackground();
+        return readWithoutResponse();
+      },
+    });
+    expect(await editor.save()).toBe(true);
+    expect((await getStored())?.body).toBe('<h2>One</h2><p>Two</p>');
+  });
+
+  it('saves the formatting when the app returns to the foreground', async () => {
+    const { app, editor, getStored } = await openEditor();
+    editor.changeBody({ text: 'One', readHtml: async () => '<h2>One</h2>' });
+    app.device.lifecycle.enterBackground();
+    await waitUntil(async () => expect((await getStored())?.body).toBe('<p>One</p>'));
+    app.device.lifecycle.enterForeground();
+    await waitUntil(async () => expect((await getStored())?.body).toBe('<h2>One</h2>'));
+  });
+
+  it('saves the plain text when the input is unmounted', async () => {
+    const { editor, stop, getStored } = await openEditor();
+    const readHtml = () => Promise.reject(new Error('unmounted'));
+    editor.changeBody({ text: 'Last words', readHtml });
+    editor.changeBody({ readHtml });
+    stop();
+    await waitUntil(async () => expect((await getStored())?.body).toBe('<p>Last words</p>'));
+  });
+
+  it('does not save a discarded edit', async () => {
+    const { editor, getStored } = await openEditor();
+    editor.changeBody({ text: 'No', readHtml: async () => '<p>No</p>' });
+    editor.discardChanges();
+    await editor.save();
+    expect(await getStored()).toBeNull();
+  });
+});
+
 describe('without an edit', () => {
   it('does not store a new entry that has only a date and whitespace', async () => {
     const { getStored, saveFields } = await openEditor();
@@ -148,7 +214,7 @@ describe('changes from elsewhere', () => {
   it('reports them without changing the input', async () => {
     const { editor, changeElsewhere } = await openEditor({ body: '<p>Mine</p>' });
     await changeElsewhere({ body: '<p>Theirs</p>' });
-    await waitUntil(() => expect(editor.store.getState().isOutdated).toBe(true));
+    await waitUntil(() => expect(editor.store.getState().externalChange).toBe('edited'));
     expect(editor.store.getState()).toMatchObject({
       loadCount: 0,
       fields: { body: '<p>Mine</p>' },
@@ -161,8 +227,36 @@ describe('changes from elsewhere', () => {
     await editor.reload();
     expect(editor.store.getState()).toMatchObject({
       loadedBody: '<p>Theirs</p>',
-      isOutdated: false,
+      externalChange: null,
     });
+  });
+
+  it('loads those of a second editor on this device', async () => {
+    const { app, entry, editor } = await openEditor({});
+    const secondEditor = app.journal.createEditor(entry);
+    secondEditor.changeFields({ body: '<p>Newer</p>' });
+    await secondEditor.save();
+    await editor.reloadLocalChanges();
+    expect(editor.store.getState().loadedBody).toBe('<p>Newer</p>');
+  });
+
+  it('does not take a pulled change for a local one', async () => {
+    const { app, entry, editor } = await openEditor({});
+    const pulled = { ...entry, body: '<p>Theirs</p>', updatedAt: START_TIME + DAY_MS };
+    await app.database.runTransaction((transaction) =>
+      mergeRecords(transaction, journalEntryTable, [pulled], 0),
+    );
+    await editor.reloadLocalChanges();
+    expect(editor.store.getState().loadCount).toBe(0);
+  });
+
+  it('reports a deletion, and restores the entry on request', async () => {
+    const { app, editor, getStored } = await openEditor({ title: 'Kept' });
+    await app.journal.deleteEntry(editor.entryId);
+    await app.recentlyDeleted.eraseAllItems();
+    await waitUntil(() => expect(editor.store.getState().externalChange).toBe('deleted'));
+    await editor.restoreEntry();
+    expect((await getStored())?.title).toBe('Kept');
   });
 
   it('keeps their text once when it saves over them', async () => {
@@ -173,7 +267,7 @@ describe('changes from elsewhere', () => {
     expect(await listVersions()).toMatchObject([{ cause: 'staleEditor', excerpt: 'Theirs' }]);
   });
 
-  it('leaves their body in place when only the title is edited', async () => {
+  it('keeps their body when only the title is edited', async () => {
     const { getStored, changeElsewhere, saveFields } = await openEditor({});
     await changeElsewhere({ body: '<p>Theirs</p>' });
     await saveFields({ title: 'Mine' });
@@ -196,6 +290,22 @@ describe('earlier versions', () => {
     const { listVersions, saveFields } = await openEditor({ body: longBody });
     await saveFields({ body: '' });
     expect(await listVersions()).toMatchObject([{ cause: 'largeDeletion' }]);
+  });
+
+  it.each([
+    ['a paste over the whole text', longBody, `<p>${'y'.repeat(500)}</p>`, 1],
+    ['a key that replaces a short entry', '<p>Walked by the river at dusk.</p>', '<p>x</p>', 1],
+    ['a change of formatting', longBody, longBody.replaceAll('p>', 'h2>'), 0],
+    [
+      'a corrected word',
+      '<p>Walked by teh river at dusk.</p>',
+      '<p>Walked by the river at dusk.</p>',
+      0,
+    ],
+  ])('counts the versions after %s', async (_name, body, nextBody, expectedCount) => {
+    const { listVersions, saveFields } = await openEditor({ body });
+    await saveFields({ body: nextBody });
+    expect(await listVersions()).toHaveLength(expectedCount);
   });
 
   it('restores a version, and keeps the unsaved text that it replaces', async () => {

@@ -12,14 +12,20 @@ import {
   type EntryFields,
   type JournalEntry,
 } from '../../models/journalEntry';
-import { sanitizeJournalHtml } from '../../models/journalHtml';
+import { mergePlainText, sanitizeJournalHtml } from '../../models/journalHtml';
 import { createId, type Draft } from '../../models/record';
 import { toLocalMoment } from '../../models/time';
 import type { ReadonlyStore } from '../../store/createPersistedStores';
 import type { EntryEditorState } from '../../store/entryEditor';
 import { combineSubscriptions } from '../combineSubscriptions';
 import type { ServiceContext } from '../ServiceContext';
-import { removeBlankEntry, restoreVersion, saveEntryChanges } from './entryWrites';
+import {
+  findExternalChange,
+  removeBlankEntry,
+  restoreVersion,
+  saveEntryChanges,
+} from './entryWrites';
+import { readBodyHtml, type BodyEdit } from './readBodyHtml';
 
 const AUTOSAVE_DELAY_MS = 500;
 /** Bounds what a crash can lose during continuous typing. */
@@ -29,15 +35,20 @@ const AUTOSAVE_MAX_DELAY_MS = 2000;
 export interface EntryEditor {
   entryId: string;
   store: ReadonlyStore<EntryEditorState>;
-  /** Saves whenever the app leaves the foreground, and once more when it is stopped. */
+  /** Saves whenever the app leaves or enters the foreground, and once more when it is stopped. */
   start(): Unsubscribe;
   changeFields(changes: Partial<EntryFields>): void;
+  changeBody: (edit: BodyEdit) => void;
   /** Saves the valid fields now, and resolves with whether all input is stored. It never rejects. */
   save(): Promise<boolean>;
   /** Gives up the input that could not be saved. */
   discardChanges(): void;
   /** Replaces the input by the stored entry. */
   reload(): Promise<void>;
+  /** Reloads only when another editor on this device has changed the entry. Sync never causes it. */
+  reloadLocalChanges(): Promise<void>;
+  /** Stores the entry again after it was deleted elsewhere, even when its content is erased. */
+  restoreEntry(): Promise<void>;
   restoreVersion(versionId: number): Promise<void>;
   deleteEntry(): Promise<void>;
 }
@@ -71,6 +82,8 @@ export function createEntryEditor(
   const entryId = base.id;
   /** A text event that arrives while the screen closes must not undo the deletion. */
   let isDeleted = false;
+  let unreadEdit: BodyEdit | null = null;
+  let editCount = 0;
   const store = createStore<EntryEditorState>(() => ({
     fields: getFields(base),
     loadedBody: base.body,
@@ -79,9 +92,9 @@ export function createEntryEditor(
     hasUnsavedChanges: false,
     hasSaveFailed: false,
     isBodyTooLong: false,
-    isOutdated: false,
+    externalChange: null,
   }));
-  const scheduleSave = debounce(() => void save(), AUTOSAVE_DELAY_MS, {
+  const scheduleSave = debounce(() => void mutex.runExclusive(saveOnce), AUTOSAVE_DELAY_MS, {
     maxWait: AUTOSAVE_MAX_DELAY_MS,
   });
 
@@ -98,7 +111,27 @@ export function createEntryEditor(
     store.setState({ isStored: true });
   }
 
-  async function saveInput(): Promise<boolean> {
+  /** When the HTML is unavailable it takes the plain text, and the next save reads again. */
+  async function readBody(edit: BodyEdit): Promise<void> {
+    const html = await readBodyHtml(device.lifecycle, edit);
+    if (unreadEdit === null) {
+      return;
+    }
+    const { text } = unreadEdit;
+    const { fields } = store.getState();
+    const body = html ?? (text === undefined ? fields.body : mergePlainText(fields.body, text));
+    store.setState({ fields: { ...fields, body }, hasUnsavedChanges: true });
+    if (html !== null && unreadEdit === edit) {
+      unreadEdit = null;
+    }
+  }
+
+  /** Resolves with whether the input is stored, apart from edits that arrive during the call. */
+  async function saveOnce(): Promise<boolean> {
+    const savedEditCount = editCount;
+    if (unreadEdit !== null) {
+      await readBody(unreadEdit);
+    }
     const { fields, hasUnsavedChanges } = store.getState();
     if (!hasUnsavedChanges) {
       return true;
@@ -118,12 +151,19 @@ export function createEntryEditor(
       store.setState({ hasSaveFailed: true, isBodyTooLong });
       return false;
     }
-    store.setState({ hasSaveFailed: false, isBodyTooLong });
-    if (store.getState().fields !== fields) {
-      return saveInput();
-    }
-    store.setState({ hasUnsavedChanges: isTitleTooLong || isBodyTooLong });
-    return !isTitleTooLong && !isBodyTooLong;
+    const isValid = !isTitleTooLong && !isBodyTooLong;
+    store.setState({
+      hasSaveFailed: false,
+      isBodyTooLong,
+      hasUnsavedChanges: !isValid || editCount !== savedEditCount,
+    });
+    return isValid;
+  }
+
+  async function saveInput(): Promise<boolean> {
+    const savedEditCount = editCount;
+    const isSaved = await saveOnce();
+    return editCount === savedEditCount ? isSaved : saveInput();
   }
 
   function save(): Promise<boolean> {
@@ -131,8 +171,26 @@ export function createEntryEditor(
     return mutex.runExclusive(saveInput);
   }
 
+  function changeFields(changes: Partial<EntryFields>): void {
+    if (isDeleted) {
+      return;
+    }
+    editCount += 1;
+    store.setState(({ fields }) => ({
+      fields: { ...fields, ...changes },
+      hasUnsavedChanges: true,
+    }));
+    // The keyboard can commit its last word after the app has left the foreground, where timers stop.
+    if (device.lifecycle.getState() === 'active') {
+      scheduleSave();
+    } else {
+      void save();
+    }
+  }
+
   function discardChanges(): void {
     scheduleSave.cancel();
+    unreadEdit = null;
     store.setState({ hasUnsavedChanges: false, hasSaveFailed: false, isBodyTooLong: false });
   }
 
@@ -144,20 +202,20 @@ export function createEntryEditor(
       }
       await write?.();
       base = (await findRecord(database, journalEntryTable, entryId)) ?? base;
+      unreadEdit = null;
       store.setState(({ loadCount }) => ({
         fields: getFields(base),
         loadedBody: base.body,
         loadCount: loadCount + 1,
-        isOutdated: false,
+        externalChange: null,
       }));
     });
   }
 
-  async function detectOutdatedText(): Promise<void> {
-    const stored = await findRecord(database, journalEntryTable, entryId);
-    const isOutdated =
-      stored !== null && (stored.title !== base.title || stored.body !== base.body);
-    store.setState({ isOutdated });
+  async function detectExternalChange(): Promise<void> {
+    if (!isDeleted && store.getState().isStored) {
+      store.setState({ externalChange: await findExternalChange(database, base) });
+    }
   }
 
   async function finishEditing(): Promise<void> {
@@ -176,29 +234,32 @@ export function createEntryEditor(
         device.lifecycle.subscribe(() => void save()),
         database.subscribe((changedTables) => {
           if (changedTables.has('journal_entries')) {
-            mutex.runExclusive(detectOutdatedText).catch(() => undefined);
+            mutex.runExclusive(detectExternalChange).catch(() => undefined);
           }
         }),
         () => void finishEditing().catch(() => undefined),
       ]),
-    changeFields(changes) {
-      if (isDeleted) {
-        return;
-      }
-      store.setState(({ fields }) => ({
-        fields: { ...fields, ...changes },
-        hasUnsavedChanges: true,
-      }));
-      // The keyboard can commit its last word after the app has left the foreground, where timers stop.
-      if (device.lifecycle.getState() === 'active') {
-        scheduleSave();
-      } else {
-        void save();
-      }
+    changeFields,
+    changeBody(edit) {
+      unreadEdit = isDeleted ? null : { ...unreadEdit, ...edit };
+      changeFields({});
     },
     save,
     discardChanges,
     reload: () => replaceInput(),
+    async reloadLocalChanges() {
+      const stored = await findRecord(database, journalEntryTable, entryId);
+      // A row that sync wrote has no local revision.
+      const isChangedLocally =
+        stored !== null && stored.localRevision > 0 && !isEqual(getFields(stored), getFields(base));
+      if (isChangedLocally && !store.getState().hasUnsavedChanges) {
+        await replaceInput();
+      }
+    },
+    restoreEntry: () =>
+      mutex.runExclusive(() =>
+        database.runTransaction((transaction) => saveEntryChanges(transaction, base, {})),
+      ),
     restoreVersion: (versionId) =>
       replaceInput(() =>
         database.runTransaction((transaction) => restoreVersion(transaction, versionId)),

@@ -1,4 +1,4 @@
-import type { Transaction } from '../../db/createDatabase';
+import type { Reader, Transaction } from '../../db/createDatabase';
 import {
   findVersion,
   keepReplacedText,
@@ -13,12 +13,10 @@ import {
 } from '../../db/repositories/recordRepository';
 import { journalEntryTable } from '../../db/tables/journalEntryTable';
 import { isEntryBlank, type EntryFields, type JournalEntry } from '../../models/journalEntry';
-import type { VersionCause } from '../../models/journalVersion';
+import { isLargeDeletion, type VersionCause } from '../../models/journalVersion';
 import type { Draft } from '../../models/record';
 import { toCalendarDate } from '../../models/time';
-
-/** A save that shortens the stored HTML by this many characters keeps the previous text. */
-export const LARGE_DELETION_LENGTH = 200;
+import type { EntryEditorState } from '../../store/entryEditor';
 
 const TEXT_FIELDS = ['title', 'body'] as const;
 
@@ -26,6 +24,18 @@ const TEXT_FIELDS = ['title', 'body'] as const;
 async function findContent(transaction: Transaction, id: string): Promise<JournalEntry | null> {
   const [row] = await findRows(transaction, journalEntryTable, [id]);
   return row !== undefined && (row.deletedAt === null || row.trashedAt !== null) ? row : null;
+}
+
+/** Compares the stored entry with `base`, the entry as an editor last loaded or saved it. */
+export async function findExternalChange(
+  reader: Reader,
+  base: Draft<JournalEntry>,
+): Promise<EntryEditorState['externalChange']> {
+  const stored = await findRecord(reader, journalEntryTable, base.id);
+  if (stored === null) {
+    return 'deleted';
+  }
+  return TEXT_FIELDS.some((field) => stored[field] !== base[field]) ? 'edited' : null;
 }
 
 function getVersionCause(
@@ -36,8 +46,7 @@ function getVersionCause(
   if (TEXT_FIELDS.some((field) => field in changes && stored[field] !== base[field])) {
     return 'staleEditor';
   }
-  const removedLength = stored.body.length - (changes.body ?? stored.body).length;
-  return removedLength >= LARGE_DELETION_LENGTH ? 'largeDeletion' : null;
+  return isLargeDeletion(stored.body, changes.body ?? stored.body) ? 'largeDeletion' : null;
 }
 
 /**

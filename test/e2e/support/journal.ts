@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { RunningApp } from './launchApp';
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -6,6 +7,10 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 
 export function getBodyInput(page: Page): Locator {
   return page.locator('[contenteditable=true]').last();
+}
+
+export async function openLink(app: RunningApp, path: string): Promise<void> {
+  await app.evaluate(({ device }, url) => device.links.openUrl(url), `evenlark://${path}`);
 }
 
 export async function openJournal(page: Page): Promise<void> {

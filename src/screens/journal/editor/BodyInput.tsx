@@ -16,6 +16,7 @@ import {
 } from 'react-native-enriched-html';
 import { useOverlayState } from '../../../components/overlay/overlayStore';
 import { toEditorHtml } from '../../../models/journalHtml';
+import type { BodyEdit } from '../../../services/journal/readBodyHtml';
 import { useTheme } from '../../../theme/useTheme';
 import { FormatToolbar, listActiveFormats, type Format } from './FormatToolbar';
 import { useRichTextStyles } from './useRichTextStyles';
@@ -30,13 +31,15 @@ const NO_MENTION_INDICATORS: string[] = [];
 
 export interface BodyInputHandle {
   focus: () => void;
+  /** iOS reports no text that an input method or dictation is still composing, until a blur. */
+  commitText: () => void;
 }
 
 interface BodyInputProps {
   /** Read once: the input owns its text from then on. */
   initialBody: string;
   hasInitialFocus: boolean;
-  onChange: (html: string) => void;
+  onChange: (edit: BodyEdit) => void;
   ref: Ref<BodyInputHandle>;
 }
 
@@ -54,7 +57,6 @@ export const BodyInput = memo(function BodyInput({
   // The input also reports its own rendering of `initialBody`, which is no edit. Edits follow a focus.
   const hasBeenFocusedRef = useRef(hasInitialFocus);
   const [activeFormats, setActiveFormats] = useState<Format['name'][]>([]);
-
   const [isEditing, setIsEditing] = useState(hasInitialFocus);
   const isSheetOpen = useOverlayState((state) => state.sheetIds.length > 0);
 
@@ -65,13 +67,38 @@ export const BodyInput = memo(function BodyInput({
     }
   }, [isSheetOpen]);
 
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  function readHtml(): Promise<string> {
+    return inputRef.current?.getHTML() ?? Promise.reject(new Error('the body input is unmounted'));
+  }
+
+  function reportEdit(edit?: Pick<BodyEdit, 'text'>): void {
+    if (hasBeenFocusedRef.current) {
+      onChange({ ...edit, readHtml });
+    }
+  }
+
+  function changeActiveFormats(formats: Format['name'][]): void {
+    if (!isEqual(formats, activeFormats)) {
+      setActiveFormats(formats);
+      // Backspace at the start of a list item changes its format without a text event.
+      reportEdit();
+    }
+  }
 
   function toggleFormat({ command }: Format): void {
     hasBeenFocusedRef.current = true;
     inputRef.current?.focus();
     inputRef.current?.[command]();
+    reportEdit();
   }
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current?.focus(),
+    commitText(): void {
+      inputRef.current?.blur();
+      reportEdit();
+    },
+  }));
 
   return (
     <>
@@ -93,15 +120,8 @@ export const BodyInput = memo(function BodyInput({
           hasBeenFocusedRef.current = true;
           setIsEditing(true);
         }}
-        onChangeHtml={({ nativeEvent }) => {
-          if (hasBeenFocusedRef.current) {
-            onChange(nativeEvent.value);
-          }
-        }}
-        onChangeState={({ nativeEvent }) => {
-          const formats = listActiveFormats(nativeEvent);
-          setActiveFormats((previous) => (isEqual(previous, formats) ? previous : formats));
-        }}
+        onChangeText={({ nativeEvent }) => reportEdit({ text: nativeEvent.value })}
+        onChangeState={({ nativeEvent }) => changeActiveFormats(listActiveFormats(nativeEvent))}
       />
       <FormatToolbar activeFormats={isEditing ? activeFormats : []} onToggle={toggleFormat} />
     </>

@@ -26,7 +26,7 @@ export function EntryBanner({ editor, onShowVersions }: EntryBannerProps): React
   const runAction = useAction();
   const hasSaveFailed = useStore(editor.store, (state) => state.hasSaveFailed);
   const isBodyTooLong = useStore(editor.store, (state) => state.isBodyTooLong);
-  const isOutdated = useStore(editor.store, (state) => state.isOutdated);
+  const externalChange = useStore(editor.store, (state) => state.externalChange);
   const { data: noticeCause } = useDatabaseQuery({
     key: ['journalNotice', editor.entryId, useIsJournalLocked()],
     tables: ['journal_versions'],
@@ -57,6 +57,19 @@ export function EntryBanner({ editor, onShowVersions }: EntryBannerProps): React
       />
     );
   }
+  if (externalChange === 'deleted') {
+    return (
+      <Banner
+        tone="warning"
+        message={t('editor.deletedElsewhere')}
+        action={{
+          label: t('editor.keepEntry'),
+          onPress: () => runAction(() => editor.restoreEntry()),
+        }}
+        style={styles.banner}
+      />
+    );
+  }
   if (noticeCause) {
     return (
       <Banner
@@ -79,7 +92,7 @@ export function EntryBanner({ editor, onShowVersions }: EntryBannerProps): React
     );
   }
   return (
-    isOutdated && (
+    externalChange === 'edited' && (
       <Banner
         message={t('editor.outdated')}
         action={{ label: t('editor.showLatest'), onPress: () => runAction(() => editor.reload()) }}

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { StackScreen } from '../../../components/StackScreen';
 import { Text } from '../../../components/Text';
 import { useScreenStyles } from '../../../components/useScreenStyles';
+import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { JournalEntry } from '../../../models/journalEntry';
@@ -53,15 +54,26 @@ export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode 
   const loadedBody = useStore(editor.store, (state) => state.loadedBody);
   const loadCount = useStore(editor.store, (state) => state.loadCount);
   const isStored = useStore(editor.store, (state) => state.isStored);
-  const changeBody = useCallback((body: string) => editor.changeFields({ body }), [editor]);
+  const runAction = useAction();
 
   useEffect(() => editor.start(), [editor]);
 
-  function closeScreen(): void {
+  // A linked task or check-in lists this entry, and opens it in a second editor above this one.
+  useEffect(
+    () => navigation.addListener('focus', () => runAction(() => editor.reloadLocalChanges())),
+    [editor, navigation, runAction],
+  );
+
+  function goBack(): void {
     // A second tap during the transition would otherwise close the screen below too.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
+  }
+
+  function closeScreen(): void {
+    bodyRef.current?.commitText();
+    void editor.save().then(goBack);
   }
 
   return (
@@ -98,13 +110,13 @@ export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode 
         ref={bodyRef}
         initialBody={loadedBody}
         hasInitialFocus={entry === null && loadCount === 0}
-        onChange={changeBody}
+        onChange={editor.changeBody}
       />
       <EntryActionsSheet
         editor={editor}
         isOpen={openSheet === 'actions'}
         onShowVersions={() => setOpenSheet('versions')}
-        onDeleted={closeScreen}
+        onDeleted={goBack}
         onClose={() => setOpenSheet(null)}
       />
       <VersionsSheet
