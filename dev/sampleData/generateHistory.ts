@@ -11,7 +11,7 @@ import {
   NOTES_BY_MOOD,
   RECENT_MOODS,
 } from './content/checkInContent';
-import { ENTRY_SENTENCES, ENTRY_TITLES } from './content/journalContent';
+import { ENTRY_SENTENCES, ENTRY_TITLES, SYLLABLES } from './content/journalContent';
 import { TASK_NOTES, TASK_TEMPLATES } from './content/taskTemplates';
 import type { Random } from './createRandom';
 import {
@@ -41,6 +41,7 @@ interface Day {
 const LATEST_DAY_OFFSET = -2;
 const MAX_PLAN_ITEM_COUNT = 6;
 const MAX_PARAGRAPH_COUNT = 30;
+const NEW_WORDS_PER_PARAGRAPH = 8;
 const TASK_WEIGHTS_BY_MOOD: Record<Mood, number> = { 1: 2, 2: 4, 3: 6, 4: 8, 5: 9 };
 
 /** Splits `total` into integers that are proportional to `weights` and sum to `total`. */
@@ -139,13 +140,20 @@ function generateCheckIn(context: SampleContext, day: Day, index: number): Draft
   });
 }
 
+/**
+ * An entry's search text holds its distinct words. The fixed sentences repeat theirs far more than
+ * real writing does, so each paragraph ends with invented ones.
+ */
+function generateParagraph(random: Random): string {
+  const sentences = random.pickItems(ENTRY_SENTENCES, random.nextInteger(2, 6));
+  const newWords = times(NEW_WORDS_PER_PARAGRAPH, () => random.pickItems(SYLLABLES, 3).join(''));
+  return `<p>${sentences.join(' ')} New words from the phrasebook: ${newWords.join(', ')}.</p>`;
+}
+
 /** Most entries are a few paragraphs, and a few are essays. */
 function generateBody(random: Random): string {
   const paragraphCount = 1 + Math.floor(MAX_PARAGRAPH_COUNT * random.nextFraction() ** 3);
-  return times(
-    paragraphCount,
-    () => `<p>${random.pickItems(ENTRY_SENTENCES, random.nextInteger(2, 6)).join(' ')}</p>`,
-  ).join('<br>');
+  return times(paragraphCount, () => generateParagraph(random)).join('<br>');
 }
 
 function generateEntry(

@@ -41,3 +41,7 @@ export const ENTRY_SENTENCES = [
   'The market had the first clementines, so I bought far too many.',
   'Left the phone in the other room all evening and hardly missed it.',
 ];
+
+export const SYLLABLES = 'ba de fi go hu ka le mi no pu ra se ti vo wu ya zo len mar sol'.split(
+  ' ',
+);
