@@ -33,7 +33,10 @@ async function writeEntry(page, title) {
   await expect(page.getByRole('button', { name: title })).toBeVisible();
 }
 
-test('keeps a day of tasks, plan, check-in and writing across a restart', async ({ openApp, page }) => {
+test('keeps a day of tasks, plan, check-in and writing across a restart', async ({
+  openApp,
+  page,
+}) => {
   const app = await openApp({ showsOnboarding: true });
   await pressButton(page, 'Skip');
   await addTasks(page, ['Call bank', 'Pay rent']);
@@ -52,7 +55,11 @@ test('keeps a day of tasks, plan, check-in and writing across a restart', async 
   }
 });
 
-test('plans on one device and completes on another for a fortnight', async ({ openApp, page, syncServer }) => {
+test('plans on one device and completes on another for a fortnight', async ({
+  openApp,
+  page,
+  syncServer,
+}) => {
   test.slow();
   const toggles = { tasks: true, checkins: true, plan: true, journal: true };
   const first = await openApp({ syncServer });

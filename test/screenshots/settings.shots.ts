@@ -6,7 +6,9 @@ for (const [name, fontScale] of Object.entries({ settings: 1, 'settings-large-te
     await openApp({ fontScale });
     await pressButton(page, 'Settings');
     await capture(name);
-    await page.getByText('Buy Plus').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await page
+      .getByText('Buy Plus')
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await capture(`${name}-plus`);
     await page.getByText('Version 1').scrollIntoViewIfNeeded();
     await capture(`${name}-about`);
