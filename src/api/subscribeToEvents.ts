@@ -53,7 +53,8 @@ export function subscribeToEvents(
 
   return () => {
     clearTimeout(reconnectTimer);
-    socket.onopen = null;
+    // React Native on Android ignores `close` until the handshake has completed.
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
