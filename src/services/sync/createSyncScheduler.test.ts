@@ -29,6 +29,32 @@ it('makes a requested sync wait for the backoff delay', async () => {
   expect(syncType).toHaveBeenCalledTimes(2);
 });
 
+it('starts another run when a manual sync joins one that fails', async () => {
+  const { scheduler, syncType } = await createFailedScheduler(new SyncError('unreachable'));
+  syncType.mockClear().mockRejectedValueOnce(new SyncError('timeout')).mockResolvedValue();
+  void scheduler.syncNow(['tasks']);
+
+  await scheduler.syncNow(['tasks']);
+
+  expect(syncType).toHaveBeenCalledTimes(2);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+it('resolves every joined manual sync only after the new run', async () => {
+  const { scheduler, syncType } = await createFailedScheduler(new SyncError('unreachable'));
+  syncType
+    .mockRejectedValueOnce(new SyncError('timeout'))
+    .mockReturnValue(new Promise(() => undefined));
+  const onResolved = jest.fn();
+
+  void scheduler.syncNow(['tasks']);
+  void scheduler.syncNow(['tasks']).then(onResolved);
+  void scheduler.syncNow(['tasks']).then(onResolved);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onResolved).not.toHaveBeenCalled();
+});
+
 it('waits for Retry-After', async () => {
   const { syncType } = await createFailedScheduler(new SyncError('rateLimited', 60_000));
 

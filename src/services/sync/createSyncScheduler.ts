@@ -16,7 +16,7 @@ export interface SchedulerOptions {
 export interface SyncScheduler {
   /** Syncs `types` now, or after the backoff delay when the latest run failed. */
   requestSync(types: SyncType[]): void;
-  /** Skips the backoff delay. Resolves when `types` are synced or a run fails; never rejects. */
+  /** Skips the backoff delay. Resolves when `types` are synced or a new run fails. Never rejects. */
   syncNow(types: SyncType[]): Promise<void>;
 }
 
@@ -36,7 +36,7 @@ export function createSyncScheduler(options: SchedulerOptions): SyncScheduler {
       getBackoffDelay(failureCount),
       Math.min(retryAfterMs, MAX_RETRY_AFTER_MS),
     );
-    retryTimer = setTimeout(() => void syncNow([]), delayMs);
+    retryTimer = setTimeout(() => void startRun(), delayMs);
   }
 
   async function syncPendingTypes(): Promise<void> {
@@ -64,8 +64,8 @@ export function createSyncScheduler(options: SchedulerOptions): SyncScheduler {
     }
   }
 
-  async function syncNow(types: SyncType[]): Promise<void> {
-    types.forEach((type) => pendingTypes.add(type));
+  /** Joins the current run, if there is one. */
+  async function startRun(): Promise<void> {
     if (pendingTypes.size > 0 && !signal.aborted) {
       clearTimeout(retryTimer);
       retryTimer = undefined;
@@ -75,11 +75,19 @@ export function createSyncScheduler(options: SchedulerOptions): SyncScheduler {
   }
 
   return {
-    syncNow,
+    async syncNow(types) {
+      types.forEach((type) => pendingTypes.add(type));
+      const hasJoinedRun = currentRun !== null;
+      await startRun();
+      // A run that began earlier can fail for a cause that has passed, such as a suspended app.
+      if (hasJoinedRun && failureCount > 0) {
+        await startRun();
+      }
+    },
     requestSync(types) {
       types.forEach((type) => pendingTypes.add(type));
       if (retryTimer === undefined) {
-        void syncNow([]);
+        void startRun();
       }
     },
   };
