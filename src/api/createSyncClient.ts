@@ -1,5 +1,11 @@
-import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { z } from 'zod';
+import type { Clock } from '../device/Clock';
 import { idSchema, type SyncType } from '../models/record';
 import { SyncError, type SyncErrorReason } from '../models/SyncError';
 import { SECOND_MS } from '../models/time';
@@ -9,7 +15,7 @@ type Schemas = components['schemas'];
 export type WireRecord = Schemas['SyncRecord'];
 export type ServerSession = Schemas['Session'];
 
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const NO_CONTENT_STATUS = 204;
 
 const REASONS_BY_STATUS: Record<number, SyncErrorReason> = {
@@ -63,9 +69,12 @@ export interface SyncClient {
   pushRecords(type: SyncType, records: WireRecord[]): Promise<Schemas['PushResponse']>;
 }
 
-function convertError(error: unknown): SyncError {
+function convertError(error: unknown, elapsedMs: number): SyncError {
   if (!isAxiosError<Partial<Schemas['Error']> | null>(error) || error.response === undefined) {
-    const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+    // React Native on Android reports OkHttp's call timeout as a plain network error.
+    const isTimeout =
+      elapsedMs >= REQUEST_TIMEOUT_MS ||
+      (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT);
     return new SyncError(isTimeout ? 'timeout' : 'unreachable');
   }
   const { status, data, headers } = error.response;
@@ -74,7 +83,11 @@ function convertError(error: unknown): SyncError {
   return new SyncError(reason ?? 'serverFailure', retryAfterSeconds * SECOND_MS);
 }
 
-export function createSyncClient(access: ServerAccess, signal?: AbortSignal): SyncClient {
+export function createSyncClient(
+  access: ServerAccess,
+  clock: Clock,
+  signal?: AbortSignal,
+): SyncClient {
   const http = axios.create({
     baseURL: access.serverUrl,
     headers: access.token === undefined ? {} : { Authorization: `Bearer ${access.token}` },
@@ -82,10 +95,18 @@ export function createSyncClient(access: ServerAccess, signal?: AbortSignal): Sy
     transitional: { clarifyTimeoutError: true },
     signal,
   });
-  http.interceptors.response.use(undefined, (error) => Promise.reject(convertError(error)));
+
+  async function sendRequest(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+    const startTime = clock.getMonotonicTime();
+    try {
+      return await http.request(request);
+    } catch (error) {
+      throw convertError(error, clock.getMonotonicTime() - startTime);
+    }
+  }
 
   async function sendCommand(request: AxiosRequestConfig): Promise<void> {
-    const response = await http.request(request);
+    const response = await sendRequest(request);
     if (response.status !== NO_CONTENT_STATUS) {
       throw new SyncError('serverFailure');
     }
@@ -95,7 +116,7 @@ export function createSyncClient(access: ServerAccess, signal?: AbortSignal): Sy
     request: AxiosRequestConfig,
     schema: z.ZodType<Body>,
   ): Promise<Body> {
-    const result = schema.safeParse((await http.request(request)).data);
+    const result = schema.safeParse((await sendRequest(request)).data);
     if (!result.success) {
       throw new SyncError('serverFailure');
     }

@@ -52,6 +52,21 @@ it('keeps an entry restored on a new device that later pulls its older tombstone
   }
 });
 
+it('applies a tombstone that is newer than the restore', async () => {
+  const network = createNetwork();
+  const a = await network.addDevice();
+  const { backup } = await exportAndDeleteEntry(a);
+  const b = await network.addDevice({ toggles: {} });
+
+  await importFile(b, backup);
+  await b.sync.setToggles({ journal: true });
+  await syncInOrder(b, a);
+
+  for (const device of [a, b]) {
+    expect((await readRecords(device)).journalEntries).toEqual([]);
+  }
+});
+
 it('lets edits and deletions win over a later import of the same files on a second device', async () => {
   const network = createNetwork();
   const a = await network.addDevice();

@@ -85,6 +85,17 @@ it.each([
   expect((await app.sync.revealRecoveryKey()).status).toBe('shown');
 });
 
+it('finishes on retry when storage fails after the server has erased the account', async () => {
+  const { app } = await createSyncedDevice();
+  app.device.keyValueStore.setMode('failing');
+  await expect(app.dataErasure.eraseAllData({ erasesSyncedCopies: true })).rejects.toThrow();
+
+  app.device.keyValueStore.setMode('normal');
+  await app.dataErasure.eraseAllData({ erasesSyncedCopies: true });
+
+  expect(await listNonEmptyTables(app)).toEqual(['revision_counter']);
+});
+
 it('stores nothing from a pull that was in progress', async () => {
   const { network, app } = await createSyncedDevice();
   const other = await network.createDevice();

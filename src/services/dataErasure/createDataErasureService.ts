@@ -39,12 +39,13 @@ export function createDataErasureService({
       }
       // Both end the session, so that no pull refills the database.
       await (erasesSyncedCopies ? sync.deleteAccount() : sync.signOut());
+      // Before the database, so that an interrupted erasure never hides a remaining recovery key.
+      await device.secretStore.removeAllSecrets();
       // Check-ins that a widget logged would otherwise be imported into the empty database.
       await widgets.removeAllData();
       await eraseDatabase(database);
       await sync.reloadSession();
       await cancelNotifications();
-      await device.secretStore.removeAllSecrets();
       // Last, so that after a failure the locks still guard whatever remains.
       await persistedStores.resetAll();
       return true;

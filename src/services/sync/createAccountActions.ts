@@ -21,7 +21,7 @@ export interface AccountActions {
 }
 
 export function createAccountActions(
-  { i18n, locks }: ServiceContext & { locks: LockService },
+  { device: { clock }, i18n, locks }: ServiceContext & { locks: LockService },
   sessions: SessionStore,
   settings: PersistedStore<SyncSettings>,
 ): AccountActions {
@@ -31,7 +31,7 @@ export function createAccountActions(
       throw new SyncError('unauthorized');
     }
     try {
-      await send(createSyncClient(credentials));
+      await send(createSyncClient(credentials, clock));
       return credentials;
     } catch (error) {
       if (hasSyncReason(error, 'unauthorized')) {
@@ -58,7 +58,7 @@ export function createAccountActions(
       await sessions.endSession();
       if (credentials !== null) {
         // The only copy of the token is gone, so sign-out does not wait for the revocation.
-        createSyncClient(credentials)
+        createSyncClient(credentials, clock)
           .deleteSession()
           .catch(() => undefined);
       }
@@ -67,9 +67,13 @@ export function createAccountActions(
       await sendRequest((client) => client.deleteOtherSessions());
     },
     async deleteAccount() {
-      const { accountId } = await sendRequest((client) => client.deleteAccount());
-      await settings.update({ toggles: DISABLED_TOGGLES, unsavedKeyId: null });
+      // A retry after a local failure has no token, and needs no second confirmation.
+      const { session } = sessions.getState();
+      const { accountId } = session?.isAccountDeleted
+        ? session
+        : await sendRequest((client) => client.deleteAccount());
       await sessions.forgetAccount(accountId);
+      await settings.update({ toggles: DISABLED_TOGGLES, unsavedKeyId: null });
     },
   };
 }

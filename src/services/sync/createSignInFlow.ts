@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createSyncClient, type ServerSession } from '../../api/createSyncClient';
 import { countLiveRows } from '../../db/repositories/syncQueueRepository';
+import { findSession } from '../../db/repositories/syncSessionRepository';
 import { RECORD_TABLES } from '../../db/tables/recordTables';
 import { createRecoveryKey, parseRecoveryKey, type RecoveryKey } from '../../models/recoveryKey';
 import {
@@ -12,6 +13,7 @@ import {
 import { hasSyncReason, SyncError } from '../../models/SyncError';
 import type { PersistedStore, ReadonlyStore } from '../../store/createPersistedStores';
 import { DISABLED_TOGGLES, listEnabledTypes, type SyncSettings } from '../../store/syncSettings';
+import type { LockService } from '../locks/createLockService';
 import type { ServiceContext } from '../ServiceContext';
 import type { SessionStore } from './createSessionStore';
 
@@ -31,7 +33,7 @@ export interface SignInState extends SignInAddress {
   isFinished: boolean;
   /** The monotonic time of the latest code request. */
   codeRequestedAt: number;
-  /** The address of the account that this device last synced with, or empty. */
+  /** The address of the account that this device last synced with. Set for `accountChange`. */
   previousEmail: string;
   /** Whether this flow erased the account, so that the user signs in to a new one. */
   hasErasedAccount: boolean;
@@ -54,18 +56,18 @@ export interface SignInFlow {
 }
 
 export function createSignInFlow(
-  { database, device }: ServiceContext,
+  { database, device, i18n, locks }: ServiceContext & { locks: LockService },
   sessions: SessionStore,
   settings: PersistedStore<SyncSettings>,
 ): SignInFlow {
-  const previousSession = sessions.getState().session;
+  let previousSession = sessions.getState().session;
   const store = createStore<SignInState>(() => ({
     step: 'email',
     isFinished: false,
     email: previousSession?.email ?? '',
     serverUrl: previousSession?.serverUrl ?? device.configuration.syncServerUrl ?? '',
     codeRequestedAt: 0,
-    previousEmail: previousSession?.email ?? '',
+    previousEmail: '',
     hasErasedAccount: false,
   }));
   let pendingSession: (ServerSession & SignInAddress) | null = null;
@@ -94,19 +96,30 @@ export function createSignInFlow(
   function revokeUnusedSession(): void {
     if (pendingSession !== null) {
       // Nothing else holds the token, so a failure leaves only an unusable row on the server.
-      createSyncClient(pendingSession)
+      createSyncClient(pendingSession, device.clock)
         .deleteSession()
         .catch(() => undefined);
       pendingSession = null;
     }
   }
 
-  async function beginSession(key: RecoveryKey): Promise<void> {
-    const { keyId, ...session } = getPendingSession();
+  /** A toggle that was turned on earlier is no consent to send data to this account. */
+  async function resetUnconfirmedToggles(): Promise<void> {
+    const { toggles } = settings.getState();
     if (isAccountChange()) {
-      // The user chooses again what goes to this account.
       await settings.update({ toggles: DISABLED_TOGGLES });
+    } else if (
+      previousSession === null &&
+      toggles.journal &&
+      !(await locks.confirmIdentity(i18n.t('sync:identity.syncJournal')))
+    ) {
+      await settings.update({ toggles: { ...toggles, journal: false } });
     }
+  }
+
+  async function beginSession(key: RecoveryKey): Promise<void> {
+    await resetUnconfirmedToggles();
+    const { keyId, ...session } = getPendingSession();
     await sessions.beginSession(session, key);
     pendingSession = null;
     const isResuming = previousSession !== null && listEnabledTypes(settings.getState()).length > 0;
@@ -120,7 +133,7 @@ export function createSignInFlow(
   /** Returns false when the account has another key. */
   async function registerKey({ keyId }: RecoveryKey): Promise<boolean> {
     try {
-      await createSyncClient(getPendingSession()).setAccountKey({ keyId });
+      await createSyncClient(getPendingSession(), device.clock).setAccountKey({ keyId });
       return true;
     } catch (error) {
       if (hasSyncReason(error, 'keyConflict')) {
@@ -169,7 +182,10 @@ export function createSignInFlow(
   async function openSession(code: string): Promise<ServerSession & SignInAddress> {
     const { email, serverUrl } = store.getState();
     try {
-      const session = await createSyncClient({ serverUrl }).verifyCode({ email, code });
+      const session = await createSyncClient({ serverUrl }, device.clock).verifyCode({
+        email,
+        code,
+      });
       return { ...session, email, serverUrl };
     } catch (error) {
       throw hasSyncReason(error, 'wrongCode') ? explainRejectedCode() : error;
@@ -183,7 +199,7 @@ export function createSignInFlow(
     async requestCode(address) {
       const { email, serverUrl } = createSignInSchema(device.configuration).parse(address);
       revokeUnusedSession();
-      await createSyncClient({ serverUrl }).requestCode({ email });
+      await createSyncClient({ serverUrl }, device.clock).requestCode({ email });
       failedAttemptCount = 0;
       const codeRequestedAt = device.clock.getMonotonicTime();
       store.setState({ step: 'code', email, serverUrl, codeRequestedAt });
@@ -191,8 +207,10 @@ export function createSignInFlow(
     async verifyCode(code) {
       // A code works once, so a retry after a later failure reuses its session.
       pendingSession ??= await openSession(code);
+      // The session store is empty until it has loaded, which would hide an account change.
+      previousSession = await findSession(database);
       if (isAccountChange() && (await hasLocalData())) {
-        store.setState({ step: 'accountChange' });
+        store.setState({ step: 'accountChange', previousEmail: previousSession?.email ?? '' });
       } else {
         await resolveKey();
       }
@@ -212,7 +230,7 @@ export function createSignInFlow(
     },
     async eraseAccount() {
       const session = getPendingSession();
-      await createSyncClient(session).deleteAccount();
+      await createSyncClient(session, device.clock).deleteAccount();
       pendingSession = null;
       store.setState({ step: 'email', hasErasedAccount: true });
       await sessions.forgetAccount(session.accountId);

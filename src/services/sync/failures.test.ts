@@ -4,6 +4,7 @@ import { syncInOrder } from '../../../test/sync/createSyncNetwork';
 import { listOpenTaskIds, readRow, saveDrafts } from '../../../test/sync/records';
 import { setUpSyncServer } from '../../../test/sync/setUpSyncServer';
 import { waitUntil } from '../../../test/waitUntil';
+import { REQUEST_TIMEOUT_MS } from '../../api/createSyncClient';
 import { quarantinedRecords } from '../../db/schema/sync';
 import { checkInTable } from '../../db/tables/checkInTable';
 import { journalEntryTable } from '../../db/tables/journalEntryTable';
@@ -105,6 +106,18 @@ describe('restored storage', () => {
     );
   }
 
+  async function restartWithFailingCounter(app) {
+    await raiseAcknowledgedRevision(app);
+    await app.device.sqlDriver.execute(
+      `create trigger fail_write before insert on revision_counter
+       begin select raise(abort, 'database or disk is full'); end`,
+      [],
+    );
+    const restarted = await app.restart();
+    await waitUntil(() => expect(getPauseReason(restarted)).toBe('storage'));
+    return restarted;
+  }
+
   it('asks for sign-in and keeps the queue when the keychain is missing', async () => {
     const app = await createNetwork().addDevice();
     app.device.networkMonitor.setOnline(false);
@@ -145,14 +158,7 @@ describe('restored storage', () => {
 
   it('pauses, and resumes on retry, when the revision counter cannot be raised', async () => {
     const app = await createNetwork().addDevice();
-    await raiseAcknowledgedRevision(app);
-    await app.device.sqlDriver.execute(
-      `create trigger fail_write before insert on revision_counter
-       begin select raise(abort, 'database or disk is full'); end`,
-      [],
-    );
-    const restarted = await app.restart();
-    await waitUntil(() => expect(getPauseReason(restarted)).toBe('storage'));
+    const restarted = await restartWithFailingCounter(app);
 
     await restarted.device.sqlDriver.execute('drop trigger fail_write', []);
     await restarted.tasks.createTask({ title: 'Call bank' });
@@ -160,6 +166,20 @@ describe('restored storage', () => {
 
     expect(getPauseReason(restarted)).toBeNull();
     expect(listPushes(restarted).flat()).toHaveLength(1);
+  });
+
+  it('asks about an account change when the session failed to load at launch', async () => {
+    const network = createNetwork();
+    const app = await network.addDevice();
+    await app.tasks.createTask({ title: 'Call bank' });
+    const restarted = await restartWithFailingCounter(app);
+
+    const flow = await network.verifyEmail(restarted, `other.${network.email}`);
+
+    expect(flow.store.getState()).toMatchObject({
+      step: 'accountChange',
+      previousEmail: network.email,
+    });
   });
 
   it('treats unreadable sync settings as off', async () => {
@@ -282,12 +302,16 @@ describe('request sizes', () => {
     expect(batchSizes.slice(0, 3)).toEqual([40, 20, 10]);
   });
 
-  it('halves the page after each timeout', async () => {
+  it.each([
+    { name: 'a gateway timeout', response: { status: 504 } },
+    { name: 'a network error at the timeout, as Android reports it', response: null },
+  ])('halves the page after $name', async ({ response }) => {
     const app = await createNetwork().addDevice({ toggles: { tasks: true } });
     const limits = [];
     app.proxy.setInterceptor(async (request) => {
       limits.push(/limit=(\d+)/.exec(request.path)[1]);
-      return { status: 504 };
+      app.device.clock.advance(REQUEST_TIMEOUT_MS);
+      return response;
     });
 
     await syncInOrder(app, app, app);

@@ -132,6 +132,20 @@ describe('with a lock on and the prompt cancelled', () => {
     expect(sync.settings.getState().toggles.journal).toBe(false);
   });
 
+  it('does not send the journal to the first account that signs in', async () => {
+    const network = createNetwork();
+    const app = await network.createDevice();
+    await saveDrafts(app, journalEntryTable, buildJournalEntry());
+    await app.sync.setToggles({ journal: true });
+    await engageJournalLock(app);
+    app.device.authenticator.setMode('cancelled');
+
+    await network.verifyEmail(app);
+    await app.sync.syncNow();
+
+    expect(app.proxy.requests.filter(({ path }) => path.includes('journal'))).toEqual([]);
+  });
+
   it('does not reveal the recovery key', async () => {
     const { sync } = await createLockedDevice();
 

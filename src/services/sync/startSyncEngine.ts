@@ -68,7 +68,7 @@ export function startSyncEngine(
   const { credentials, types, queue, onActivity } = options;
   const controller = new AbortController();
   const { signal } = controller;
-  const client = createSyncClient(credentials, signal);
+  const client = createSyncClient(credentials, device.clock, signal);
   const getChannel = memoize((type: SyncType): SyncChannel => ({
     type,
     credentials,
