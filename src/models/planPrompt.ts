@@ -20,7 +20,7 @@ Choose tasks from "tasks", which lists the most pressing first, and put them in 
 A small task costs 1, a medium task 2 and a large task 3. Keep the total within "effortBudget".
 Prefer tasks that are overdue, due on "today" or of high priority.
 "moods" lists recent moods, newest first, from 1 (awful) to 5 (great). After a low mood, choose fewer tasks and start with an easy one.
-Give each task one kind, plain reason of at most twelve words, in English, addressed to the person. Give no medical advice.`;
+Give each task one kind, plain reason of at most twelve words, in English, addressed to the person. Do not restate its due date, which the person sees beside it. Give no medical advice.`;
 
 export interface PromptTask {
   id: string;

@@ -123,15 +123,11 @@ test('no room left', async ({ openApp, page, capture }) => {
   await capture('plan-review-nothing-fits');
 });
 
-test.describe('12-hour clock', () => {
-  test.use({ locale: 'en-US' });
-
-  test('widest check-in chip', async ({ openApp, page, capture }) => {
-    const app = await openApp({ sampleData: 'longTitles', startTime: '2027-01-11T10:48:00Z' });
-    await app.evaluate(({ services }) => services.checkIns.createCheckIn({ mood: 1 }));
-    await expect(page.getByText(/^Awful · 10:48/)).toBeVisible();
-    await capture('today-long-titles');
-  });
+test('long titles', async ({ openApp, page, capture }) => {
+  const app = await openApp({ sampleData: 'longTitles', startTime: '2027-01-11T10:48:00Z' });
+  await app.evaluate(({ services }) => services.checkIns.createCheckIn({ mood: 1 }));
+  await expect(page.getByText('Awful · 10:48')).toBeVisible();
+  await capture('today-long-titles');
 });
 
 test('absent task and finished plan', async ({ openApp, page, capture }) => {

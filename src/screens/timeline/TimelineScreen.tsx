@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MoodCalendarSheet } from '../../components/checkIn/MoodCalendarSheet';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -13,10 +13,15 @@ import { useScreenStyles } from '../../components/useScreenStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { KindFilterButton } from './KindFilterButton';
 import { TimelineList } from './TimelineList';
 import { useTimelinePosition } from './useTimelinePosition';
 import { WeekStrip } from './WeekStrip';
+
+// The filter moves from the header to the chips when it would make the title wrap.
+const HEADER_BUTTONS_WIDTH = 178;
+const TITLE_WIDTH = 116;
 
 export function TimelineScreen(): ReactNode {
   const screenStyles = useScreenStyles();
@@ -28,6 +33,10 @@ export function TimelineScreen(): ReactNode {
   const clearKind = useCallback(() => selectKind(null), [selectKind]);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const month = useFormatter().formatMonthAndYear(selectedDate);
+  const { width, fontScale } = useWindowDimensions();
+  const titleWidth = TITLE_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+  const isFilterInHeader = width >= HEADER_BUTTONS_WIDTH + titleWidth;
+  const filterButton = <KindFilterButton kind={filter.kind} onSelectKind={selectKind} />;
 
   return (
     <TabScreen
@@ -39,7 +48,7 @@ export function TimelineScreen(): ReactNode {
       }}
       actions={
         <>
-          <KindFilterButton kind={filter.kind} onSelectKind={selectKind} />
+          {isFilterInHeader && filterButton}
           <IconButton
             icon={ChartColumn}
             accessibilityLabel={t('insights')}
@@ -56,6 +65,7 @@ export function TimelineScreen(): ReactNode {
       <WeekStrip selectedDate={selectedDate} today={today} onSelectDate={selectDate} />
       <View style={screenStyles.gutter}>
         <ChipGroup layout="scroll">
+          {!isFilterInHeader && filterButton}
           {filter.kind !== null && (
             <Chip
               kind="removable"

@@ -4,10 +4,9 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../components/OptionSheet';
-import { Text } from '../../../components/Text';
 import { shortenTitle } from '../../../hooks/useTaskActions';
 import type { PlanEntry } from '../../../models/plan';
-import { createStyles } from '../../../theme/createStyles';
+import { ListFootnote } from '../ListFootnote';
 import { EditableEntryRow } from './EditableEntryRow';
 import { SortableEntryList, type ScrollRef } from './SortableEntryList';
 import { listMovableTaskIds, MOVE_NAMES, useMoveEntry } from './useEntryMoves';
@@ -28,7 +27,6 @@ export function EditableEntryList({
   onReorder,
   onRemove,
 }: EditableEntryListProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation('today');
   const moveEntry = useMoveEntry(entries, onReorder);
   // The entry outlasts `isMenuOpen`, so that the sheet keeps its title while it closes.
@@ -55,9 +53,7 @@ export function EditableEntryList({
         scrollRef={scrollRef}
         onReorder={onReorder}
       />
-      <Text variant="secondary" tone="muted" style={styles.hint}>
-        {t('plan.editHint')}
-      </Text>
+      <ListFootnote text={t('plan.editHint')} />
       {menuEntry && (
         <OptionSheet
           isOpen={isMenuOpen}
@@ -75,7 +71,3 @@ export function EditableEntryList({
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
-}));

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { Text } from '../../../components/Text';
 import type { ProposedEntry } from '../../../services/planner/planProposal';
-import { createStyles } from '../../../theme/createStyles';
+import { ListFootnote } from '../ListFootnote';
 import { ProposalRow } from './ProposalRow';
 
 interface OmittedEntriesProps {
@@ -17,7 +16,6 @@ interface OmittedEntriesProps {
 }
 
 export function OmittedEntries({ label, hint, entries, onAdd }: OmittedEntriesProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation('today');
   if (entries.length === 0) {
     return null;
@@ -41,15 +39,7 @@ export function OmittedEntries({ label, hint, entries, onAdd }: OmittedEntriesPr
           />
         ))}
       </RowGroup>
-      {hint ? (
-        <Text variant="secondary" tone="muted" style={styles.hint}>
-          {hint}
-        </Text>
-      ) : null}
+      {hint !== undefined && <ListFootnote text={hint} />}
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
-}));

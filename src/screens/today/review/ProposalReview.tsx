@@ -18,6 +18,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { CalendarDate } from '../../../models/time';
 import type { PlanProposal } from '../../../services/planner/planProposal';
 import { createStyles } from '../../../theme/createStyles';
+import { ListFootnote } from '../ListFootnote';
 import { EditableEntryList } from '../planList/EditableEntryList';
 import type { ProposalSource } from '../routes';
 import { OmittedEntries } from './OmittedEntries';
@@ -43,7 +44,7 @@ function getEmptyReason(proposal: PlanProposal): 'noTasks' | 'nothingFits' | 'em
 export function ProposalReview({ title, source, date, proposal }: ProposalReviewProps): ReactNode {
   const styles = useStyles();
   const screenStyles = useScreenStyles();
-  const { t } = useTranslation(['today', 'common']);
+  const { t } = useTranslation(['today', 'aiPlan', 'common']);
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const today = useToday();
@@ -124,7 +125,7 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
           </EmptyState>
         ) : (
           <>
-            <ProposalSummary pace={proposal.pace} source={source} entries={entries} />
+            <ProposalSummary pace={proposal.pace} entries={entries} />
             <SectionLabel
               label={
                 planDate === today
@@ -139,6 +140,7 @@ export function ProposalReview({ title, source, date, proposal }: ProposalReview
               }}
             />
             {renderEntries()}
+            {source === 'ai' && !isEditing && <ListFootnote text={t('aiPlan:madeOnDevice')} />}
           </>
         )}
         <OmittedEntries

@@ -11,20 +11,18 @@ import { getPlanTotals, type PlanEntry } from '../../../models/plan';
 import { getDailyEffort, getPaceLevel, type Pace } from '../../../models/planner';
 import { createStyles } from '../../../theme/createStyles';
 import { EffortWarning } from '../EffortWarning';
-import type { ProposalSource } from '../routes';
 
 const ARTWORK_SIZE = 44;
 
 interface ProposalSummaryProps {
   pace: Pace;
-  source: ProposalSource;
   entries: PlanEntry[];
 }
 
 /** Says how large the proposal is, and why. */
-export function ProposalSummary({ pace, source, entries }: ProposalSummaryProps): ReactNode {
+export function ProposalSummary({ pace, entries }: ProposalSummaryProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation(['today', 'aiPlan']);
+  const { t } = useTranslation('today');
   const moodNames = useMoodNames();
   const { mood, usualEffort, completedEffort } = pace;
   const { totalCount, effortPoints } = getPlanTotals(entries);
@@ -47,7 +45,6 @@ export function ProposalSummary({ pace, source, entries }: ProposalSummaryProps)
       (completedEffort < dailyEffort
         ? t('pace.completed', { count: completedEffort })
         : t('pace.exceeded')),
-    source === 'ai' && t('aiPlan:madeOnDevice'),
   ]).join(' ');
 
   return (
