@@ -108,7 +108,7 @@ test('restores the text from before a large deletion', async ({ openApp, page })
   await getButton(page, 'More actions').click();
   await getButton(page, 'Earlier versions').click();
   await getButton(page, /Before a large deletion/).click();
-  await getButton(page, 'Restore this version').click();
+  await getButton(page, 'Restore').click();
   await expect(getBodyInput(page)).toContainText('A long thought.');
 });
 

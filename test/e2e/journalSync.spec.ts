@@ -46,7 +46,7 @@ test('reports an unsent edit that sync replaced, and restores it', async ({
   await expect(page.getByText('Sync replaced your edit')).toBeVisible();
   await getButton(page, 'View').click();
   await getButton(page, /replaced before it was sent/).click();
-  await getButton(page, 'Restore this version').click();
+  await getButton(page, 'Restore').click();
   await expect(getBodyInput(page)).toHaveText('Earlier edit');
   await expect(page.getByText('Sync replaced your edit')).toHaveCount(0);
 });

@@ -64,7 +64,7 @@ test('earlier versions', async ({ openApp, page, capture }) => {
   await capture('journal-versions');
   await getButton(page, /Book the boat house/).click();
   await capture('journal-version');
-  await getButton(page, 'Erase this version').click();
+  await getButton(page, 'Erase').click();
   await capture('journal-version-erase');
 });
 

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { getRowPosition, GroupedRow } from '../../components/GroupedRow';
@@ -14,6 +14,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useServices } from '../../hooks/useServices';
 import type { SearchCursor, SearchKind, SearchResult } from '../../models/searchResult';
 import { spacing } from '../../theme/tokens';
+import { UnlockBanner } from '../journal/UnlockBanner';
 import { SearchResultRow } from './SearchResultRow';
 
 /** Keeps fast typing from queueing one scan of the database per keystroke. */
@@ -69,6 +70,10 @@ export function SearchResults({
     [navigation],
   );
 
+  const lockNotice = (kind === undefined || kind === 'journalEntry') && (
+    <UnlockBanner message={t('locked')} style={styles.lockNotice} />
+  );
+
   return (
     <QueryState query={results}>
       {(items) =>
@@ -81,6 +86,7 @@ export function SearchResults({
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={screenStyles.listContent}
+            ListHeaderComponent={<>{lockNotice}</>}
             onEndReached={loadNextPage}
             renderItem={({ item, index }) => (
               <GroupedRow position={getRowPosition(index, items.length)}>
@@ -92,28 +98,35 @@ export function SearchResults({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.empty}
+            contentContainerStyle={screenStyles.listContent}
           >
-            {hasNoMatches && (
-              <EmptyState
-                size="compact"
-                illustration="search"
-                title={t('noResults.title')}
-                message={t('noResults.message')}
-              >
-                {kind && (
-                  <Button variant="secondary" label={t('placeholders.all')} onPress={onSearchAll} />
-                )}
-              </EmptyState>
-            )}
-            {query === '' && (
-              <EmptyState
-                size="compact"
-                illustration="search"
-                title={t('start.title')}
-                message={t('start.message')}
-              />
-            )}
+            {lockNotice}
+            <View style={styles.empty}>
+              {hasNoMatches && (
+                <EmptyState
+                  size="compact"
+                  illustration="search"
+                  title={t('noResults.title')}
+                  message={t('noResults.message')}
+                >
+                  {kind && (
+                    <Button
+                      variant="secondary"
+                      label={t('placeholders.all')}
+                      onPress={onSearchAll}
+                    />
+                  )}
+                </EmptyState>
+              )}
+              {query === '' && (
+                <EmptyState
+                  size="compact"
+                  illustration="search"
+                  title={t('start.title')}
+                  message={t('start.message')}
+                />
+              )}
+            </View>
           </ScrollView>
         )
       }
@@ -121,4 +134,7 @@ export function SearchResults({
   );
 }
 
-const styles = StyleSheet.create({ empty: { paddingTop: spacing.xxxl } });
+const styles = StyleSheet.create({
+  lockNotice: { marginBottom: spacing.md },
+  empty: { paddingTop: spacing.xxxl },
+});

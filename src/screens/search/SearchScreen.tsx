@@ -12,7 +12,6 @@ import { useIsJournalLocked } from '../../hooks/useIsJournalLocked';
 import { SEARCH_KINDS, type SearchKind } from '../../models/searchResult';
 import type { ScreenProps } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';
-import { UnlockBanner } from '../journal/UnlockBanner';
 import { SearchResults } from './SearchResults';
 
 const FILTERS = [undefined, ...SEARCH_KINDS];
@@ -53,7 +52,6 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
             />
           ))}
         </ChipGroup>
-        {(kind === undefined || kind === 'journalEntry') && <UnlockBanner message={t('locked')} />}
       </View>
       <View style={styles.flexible}>
         {/* The key drops the previous results, which stay on screen while the next ones load. */}

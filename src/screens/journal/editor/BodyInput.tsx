@@ -104,7 +104,7 @@ export const BodyInput = memo(function BodyInput({
     <>
       <EnrichedTextInput
         ref={inputRef}
-        aria-label={t('editor.body')}
+        accessibilityLabel={t('editor.body')}
         placeholder={t('editor.bodyPlaceholder')}
         defaultValue={toEditorHtml(initialBody)}
         autoFocus={hasInitialFocus}

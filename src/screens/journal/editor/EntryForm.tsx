@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -27,7 +27,10 @@ import { VersionsSheet } from './VersionsSheet';
 
 function SavedLabel({ editor }: { editor: EntryEditor }): ReactNode {
   const { t } = useTranslation('journal');
-  const isSaved = useStore(editor.store, (state) => state.isStored && !state.hasUnsavedChanges);
+  const isSaved = useStore(
+    editor.store,
+    (state) => state.isStored && !state.hasUnsavedChanges && state.externalChange !== 'deleted',
+  );
   return (
     isSaved && (
       <Text
@@ -97,14 +100,19 @@ export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode 
         </>
       }
     >
-      <View style={screenStyles.gutter}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.details}
+        contentContainerStyle={screenStyles.gutter}
+      >
         <EntryBanner editor={editor} onShowVersions={() => setOpenSheet('versions')} />
         <ChipGroup layout="scroll">
           <EntryDateChip editor={editor} />
           <EntryLinks editor={editor} />
         </ChipGroup>
         <TitleInput editor={editor} onSubmit={() => bodyRef.current?.focus()} />
-      </View>
+      </ScrollView>
       <BodyInput
         key={loadCount}
         ref={bodyRef}
@@ -130,6 +138,8 @@ export function EntryForm({ entry }: { entry: JournalEntry | null }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  // With large text or an open keyboard, the body would otherwise have no height left.
+  details: { flexGrow: 0, maxHeight: '50%' },
   savedLabel: { paddingRight: spacing.xs },
   doneButton: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
 });

@@ -9,7 +9,7 @@ import type { EntryEditor } from '../../../services/journal/createEntryEditor';
 
 /** Saves before the screen closes, and asks when some input cannot be saved. */
 export function SaveGuard({ editor }: { editor: EntryEditor }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['journal', 'common']);
   const navigation = useAppNavigation();
   const hasUnsavedChanges = useStore(editor.store, (state) => state.hasUnsavedChanges);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -44,10 +44,10 @@ export function SaveGuard({ editor }: { editor: EntryEditor }): ReactNode {
     <ConcealmentContext value={false}>
       <ConfirmSheet
         isOpen={blockedAction !== null}
-        title={t('discardChanges.title')}
-        message={t('discardChanges.message')}
-        confirmLabel={t('discardChanges.confirm')}
-        cancelLabel={t('discardChanges.cancel')}
+        title={t('editor.leaveTitle')}
+        message={t('editor.leaveMessage')}
+        confirmLabel={t('common:discardChanges.confirm')}
+        cancelLabel={t('common:discardChanges.cancel')}
         isDestructive
         onConfirm={discardAndLeave}
         onClose={() => setBlockedAction(null)}

@@ -56,14 +56,11 @@ export function VersionPreviewSheet({
   return (
     <>
       <Sheet
-        isOpen
+        isOpen={!isConfirmingErasure}
         title={title}
         onClose={onClose}
         footer={
           <>
-            <Text variant="secondary" tone="muted" align="center">
-              {t('versions.restoreHint')}
-            </Text>
             <Button label={t('versions.restore')} onPress={() => runAction(restoreVersion)} />
             <Button
               variant="dangerGhost"
@@ -89,6 +86,9 @@ export function VersionPreviewSheet({
             )
           }
         </QueryState>
+        <Text variant="secondary" tone="muted">
+          {t('versions.restoreHint')}
+        </Text>
       </Sheet>
       <ConfirmSheet
         isOpen={isConfirmingErasure}
