@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/StackScreen';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { dismissKeyboard } from './dismissKeyboard';
 import { UnlockControls } from './UnlockControls';
 
@@ -18,6 +19,8 @@ export function JournalLockScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isAppLocked = useStore(locks.store, (state) => state.isAppLocked);
   const isInView = useIsFocused() && !isAppLocked;
+  // With large text, the full layout would push the button off a small screen.
+  const isCompact = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
 
   useEffect(() => {
     if (isInView) {
@@ -28,7 +31,12 @@ export function JournalLockScreen(): ReactNode {
 
   const content = (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <EmptyState illustration="lock" title={t('journal.title')} message={t('journal.message')}>
+      <EmptyState
+        illustration="lock"
+        title={t('journal.title')}
+        size={isCompact ? 'compact' : 'regular'}
+        message={isCompact ? undefined : t('journal.message')}
+      >
         <UnlockControls lockName="journal" />
       </EmptyState>
     </ScrollView>

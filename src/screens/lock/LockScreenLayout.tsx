@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LarkMark } from '../../components/artwork/LarkMark';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface LockScreenLayoutProps {
   title: string;
@@ -17,6 +18,8 @@ interface LockScreenLayoutProps {
 export function LockScreenLayout({ title, message, children }: LockScreenLayoutProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
+  // With large text, the full-size mark would push the button off a small screen.
+  const markSize = useWindowDimensions().fontScale > COMPACT_FONT_SCALE ? 48 : 96;
   return (
     <Screen>
       <ScrollView
@@ -25,7 +28,7 @@ export function LockScreenLayout({ title, message, children }: LockScreenLayoutP
       >
         <View style={styles.hero}>
           <View style={styles.mark}>
-            <LarkMark size={96} />
+            <LarkMark size={markSize} />
           </View>
           <Text variant="title" role="heading" align="center">
             {title}
