@@ -210,7 +210,7 @@ export const sync = {
     confirmTitle: 'Delete everything?',
     confirmMessages: {
       none: 'Everything on this phone will be deleted. This can’t be undone.',
-      keep: 'Everything on this phone will be deleted. Your synced copies stay. This can’t be undone.',
+      keep: 'Everything on this phone will be deleted. Your synced copies stay, but anything that hasn’t synced will be lost. This can’t be undone.',
       remove:
         'Everything on this phone, your account and your synced copies will be deleted. Your other phones keep what they have. This can’t be undone.',
     },

@@ -111,7 +111,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   pair: { flexDirection: 'row', flexGrow: 1, minWidth: '50%' },
-  group: { flexGrow: 1, letterSpacing: 1, fontVariant: ['tabular-nums'] },
+  group: { flexGrow: 1, fontVariant: ['tabular-nums'] },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 }));
