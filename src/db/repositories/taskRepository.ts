@@ -17,75 +17,97 @@ import { hasNoDueDate, isDueBefore, matchesCriteria, type TaskCriteria } from '.
 
 const ROW_LIMIT = PAGE_SIZE + 1;
 
-/** Returns the index ranges of the date-only and the timed tasks that follow `cursor`. */
-function getDueRanges(cursor: TaskCursor | null, zone: TimeZone): (SQL | undefined)[] {
-  const isTimed = and(isNull(tasks.dueDate), isNotNull(tasks.dueAt));
+/** The index ranges of the two kinds of dated tasks. */
+interface DueRanges {
+  dateOnly: SQL | undefined;
+  timed: SQL | undefined;
+}
+
+/** Returns the ranges that follow `cursor`, or null when no dated task follows it. */
+function getDueRanges(cursor: TaskCursor | null, zone: TimeZone): DueRanges | null {
   if (cursor === null) {
-    return [isNotNull(tasks.dueDate), isTimed];
+    return {
+      dateOnly: isNotNull(tasks.dueDate),
+      timed: and(isNull(tasks.dueDate), isNotNull(tasks.dueAt)),
+    };
   }
   const date = getDueDate(cursor, zone);
   if (date === null) {
-    return [];
+    return null;
   }
   const hasLaterSortKey = gt(tasks.sortKey, getTaskSortKey(cursor));
   if (cursor.dueAt === null) {
-    return [
-      and(gte(tasks.dueDate, date), or(gt(tasks.dueDate, date), hasLaterSortKey)),
-      and(isNull(tasks.dueDate), gte(tasks.dueAt, getStartOfDay(addDays(date, 1), zone))),
-    ];
+    return {
+      dateOnly: and(gte(tasks.dueDate, date), or(gt(tasks.dueDate, date), hasLaterSortKey)),
+      timed: and(isNull(tasks.dueDate), gte(tasks.dueAt, getStartOfDay(addDays(date, 1), zone))),
+    };
   }
-  return [
-    gte(tasks.dueDate, date),
-    and(
+  return {
+    dateOnly: gte(tasks.dueDate, date),
+    timed: and(
       isNull(tasks.dueDate),
       gte(tasks.dueAt, cursor.dueAt),
       or(gt(tasks.dueAt, cursor.dueAt), hasLaterSortKey),
     ),
-  ];
+  };
+}
+
+function listOpenTasksInRange(
+  reader: Reader,
+  criteria: TaskCriteria,
+  range: SQL | undefined,
+  rowLimit = ROW_LIMIT,
+): Promise<Task[]> {
+  return reader.orm
+    .select()
+    .from(tasks)
+    .where(and(isOpenTask, range, matchesCriteria(criteria)))
+    .orderBy(tasks.dueDate, tasks.dueAt, tasks.sortKey)
+    .limit(rowLimit);
 }
 
 /**
  * The order of a date-only task among timed ones depends on the time zone, so no index holds it.
  * Each kind is read in index order, and the results are merged by deadline.
  */
+async function listDatedTasks(
+  reader: Reader,
+  criteria: TaskCriteria,
+  { dateOnly, timed }: DueRanges,
+): Promise<Task[]> {
+  const { zone } = criteria;
+  const dateOnlyTasks = await listOpenTasksInRange(reader, criteria, dateOnly);
+  const lastTask = dateOnlyTasks[ROW_LIMIT - 1];
+  // A timed task that is due after a full page of date-only tasks cannot be on this page.
+  const isWithinPage = lastTask && lte(tasks.dueAt, getDeadline(lastTask, zone));
+  const timedTasks = await listOpenTasksInRange(reader, criteria, and(timed, isWithinPage));
+  return sortBy(
+    [...dateOnlyTasks, ...timedTasks],
+    [
+      (task) => getDeadline(task, zone),
+      // The cursor's ranges put a day's timed tasks first, also at its last millisecond.
+      (task) => task.dueAt === null,
+    ],
+  );
+}
+
 async function listOpenTasks(
   reader: Reader,
   criteria: TaskCriteria,
   cursor: TaskCursor | null,
 ): Promise<Task[]> {
-  const { zone } = criteria;
-  function readRange(range: SQL | undefined, rowLimit: number): Promise<Task[]> {
-    return reader.orm
-      .select()
-      .from(tasks)
-      .where(and(isOpenTask, range, matchesCriteria(criteria)))
-      .orderBy(tasks.dueDate, tasks.dueAt, tasks.sortKey)
-      .limit(rowLimit);
-  }
-  async function readDatedRanges([dateOnlyRange, timedRange]: (SQL | undefined)[]): Promise<
-    Task[]
-  > {
-    const dateOnlyTasks = await readRange(dateOnlyRange, ROW_LIMIT);
-    const lastTask = dateOnlyTasks[ROW_LIMIT - 1];
-    // A timed task that is due after a full page of date-only tasks cannot be on this page.
-    const isWithinPage = lastTask && lte(tasks.dueAt, getDeadline(lastTask, zone));
-    return [...dateOnlyTasks, ...(await readRange(and(timedRange, isWithinPage), ROW_LIMIT))];
-  }
-  const dueRanges = getDueRanges(cursor, zone);
-  const datedTasks = sortBy(dueRanges.length === 0 ? [] : await readDatedRanges(dueRanges), [
-    (task) => getDeadline(task, zone),
-    // The cursor's ranges put a day's timed tasks first, also at its last millisecond.
-    (task) => task.dueAt === null,
-  ]);
+  const dueRanges = getDueRanges(cursor, criteria.zone);
+  const datedTasks = dueRanges === null ? [] : await listDatedTasks(reader, criteria, dueRanges);
   if (datedTasks.length >= ROW_LIMIT) {
     return datedTasks;
   }
-  const isCursorUndated = cursor !== null && getDueDate(cursor, zone) === null;
+  const isCursorUndated = cursor !== null && dueRanges === null;
   const undatedRange = and(
     hasNoDueDate,
     isCursorUndated ? gt(tasks.sortKey, getTaskSortKey(cursor)) : undefined,
   );
-  return [...datedTasks, ...(await readRange(undatedRange, ROW_LIMIT - datedTasks.length))];
+  const rowLimit = ROW_LIMIT - datedTasks.length;
+  return [...datedTasks, ...(await listOpenTasksInRange(reader, criteria, undatedRange, rowLimit))];
 }
 
 /** Lists open tasks by deadline, then open tasks without a date, then done tasks, newest first. */
