@@ -28,8 +28,12 @@ function ignoreDependenciesExcept(packageNames) {
 
 const sharedOptions = {
   roots: ['src', 'dev', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
-  // The CommonJS build of the same release needs no transform.
-  moduleNameMapper: { '^lodash-es(/.*)?$': 'lodash$1' },
+  moduleNameMapper: {
+    // The CommonJS build of the same release needs no transform.
+    '^lodash-es(/.*)?$': 'lodash$1',
+    // Jest 29 cannot resolve this package's `exports` patterns.
+    '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en',
+  },
 };
 
 // Node runs modern syntax as it is, so this skips the much slower React Native preset.

@@ -36,6 +36,11 @@ const COMMON_PATTERNS = [
     message: 'The barrel adds 1.6 MB of bytecode. Import lucide-react-native/icons/<name>.',
   },
   {
+    regex: '^chrono-node$',
+    allowTypeImports: true,
+    message: 'The root bundles every language. Import chrono-node/en.',
+  },
+  {
     regex: '^drizzle-orm/op-sqlite',
     message: 'Its transactions do not roll back with op-sqlite 19. Use the SqlDriver.',
   },

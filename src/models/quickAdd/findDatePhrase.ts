@@ -1,4 +1,5 @@
-import { en, type ParsedResult } from 'chrono-node';
+import type { ParsedResult } from 'chrono-node';
+import * as en from 'chrono-node/en';
 import { findLast, range } from 'lodash-es';
 import { calendarDateSchema } from '../record';
 import { getNextWeekStart } from '../taskSchedule';
