@@ -2,6 +2,7 @@
 export type TableName =
   | 'categories'
   | 'check_ins'
+  | 'imported_projects'
   | 'journal_entries'
   | 'journal_links'
   | 'journal_versions'

@@ -21,6 +21,7 @@ const DEFAULT_CONTEXT: ImportContext = {
   now: START_TIME,
   zone: createTimeZone('Europe/London'),
   t: createI18n().getFixedT(null, 'dataTransfer'),
+  importedProjects: [],
 };
 
 export function parseText(text: string, context: Partial<ImportContext> = {}): ParsedImport {

@@ -19,6 +19,12 @@ CREATE TABLE `check_ins` (
 CREATE INDEX `check_ins_by_revision` ON `check_ins` (`local_revision`);--> statement-breakpoint
 CREATE INDEX `check_ins_in_trash` ON `check_ins` (`trashed_at`) WHERE trashed_at is not null;--> statement-breakpoint
 CREATE INDEX `check_ins_by_time` ON `check_ins` (`local_date`,`at`,`id`,`mood`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `imported_projects` (
+	`fingerprint` text NOT NULL,
+	`project_id` text NOT NULL,
+	PRIMARY KEY(`fingerprint`, `project_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `journal_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

@@ -5,6 +5,7 @@ export const migrations: string[][] = [
     "CREATE INDEX `check_ins_by_revision` ON `check_ins` (`local_revision`);",
     "CREATE INDEX `check_ins_in_trash` ON `check_ins` (`trashed_at`) WHERE trashed_at is not null;",
     "CREATE INDEX `check_ins_by_time` ON `check_ins` (`local_date`,`at`,`id`,`mood`) WHERE deleted_at is null;",
+    "CREATE TABLE `imported_projects` (\n\t`fingerprint` text NOT NULL,\n\t`project_id` text NOT NULL,\n\tPRIMARY KEY(`fingerprint`, `project_id`)\n);",
     "CREATE TABLE `journal_entries` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`updated_at` integer NOT NULL,\n\t`deleted_at` integer,\n\t`local_revision` integer NOT NULL,\n\t`trashed_at` integer,\n\t`restored_at` integer,\n\t`title` text NOT NULL,\n\t`written_at` integer NOT NULL,\n\t`utc_offset` integer NOT NULL,\n\t`local_date` text NOT NULL,\n\t`created_at` integer NOT NULL,\n\t`linked_task_ids` text NOT NULL,\n\t`linked_check_in_ids` text NOT NULL,\n\t`excerpt` text NOT NULL,\n\t`search_text` text NOT NULL,\n\t`body` text NOT NULL\n);",
     "CREATE INDEX `journal_entries_by_revision` ON `journal_entries` (`local_revision`);",
     "CREATE INDEX `journal_entries_in_trash` ON `journal_entries` (`trashed_at`) WHERE trashed_at is not null;",

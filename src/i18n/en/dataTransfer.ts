@@ -143,7 +143,7 @@ export const dataTransfer = {
     },
     invalidRecord: {
       title: 'Damaged item',
-      detail: 'The field named below is missing or isn’t valid.',
+      detail: 'The item or field named below is missing or isn’t valid.',
     },
     duplicateRecord: {
       title: 'In the file twice',
@@ -259,8 +259,5 @@ export const dataTransfer = {
     exported: 'Exported',
     notAuthenticated: 'Not exported. Confirm it’s you to export.',
     failed: 'Couldn’t export. Check that your phone has free space.',
-    exceedsLimits: 'This backup is too large to restore',
-    exceedsLimitsDetail:
-      'It’s complete, but Evenlark restores up to {{megabyteCount}} MB or {{recordCount, number}} items from one file. Use sync to move to a new phone.',
   },
 } as const;

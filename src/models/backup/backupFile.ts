@@ -6,12 +6,11 @@ import {
   type ParsedImport,
   type Steps,
 } from '../imports/ParsedImport';
-import type { Instant } from '../time';
 import { COLLECTION_NAMES } from './RecordSet';
 
-const BACKUP_FORMAT = 'evenlark-backup';
+export const BACKUP_FORMAT = 'evenlark-backup';
 /** Increase it when an older app would lose or misread a field, and keep reading the old versions. */
-const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 1;
 
 /** What every version shares, so that a newer file is recognised and refused by name. */
 export const backupEnvelopeSchema = z.object({
@@ -22,11 +21,7 @@ export const backupEnvelopeSchema = z.object({
 
 const collectionsSchema = z.partialRecord(z.enum(COLLECTION_NAMES), z.array(z.unknown()));
 
-/** Returns the text up to the first member of `records`. */
-export function formatBackupStart(exportedAt: Instant): string {
-  return `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":${exportedAt},"records":{`;
-}
-
+/** Reads a backup in any JSON layout, within the import limits. See also `backupLines`. */
 export function* parseBackup(envelope: z.infer<typeof backupEnvelopeSchema>): Steps<ParsedImport> {
   if (envelope.version > BACKUP_VERSION) {
     throw new ImportError('newerBackup');

@@ -36,7 +36,7 @@ export type WarningCode = (typeof OMISSION_CODES)[number] | (typeof ADJUSTMENT_C
 
 export interface ImportWarning {
   code: WarningCode;
-  /** The CSV line on which the row starts, from 1. */
+  /** The line on which the CSV row or the backup record starts, from 1. */
   line?: number;
   /** The position in a JSON array, from 1. */
   itemNumber?: number;

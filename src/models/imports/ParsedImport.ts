@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { clamp } from 'lodash-es';
+import type { ZodType } from 'zod';
 import {
   COLLECTION_SCHEMAS,
   createRecordSet,
@@ -12,6 +13,12 @@ import type { ImportWarning } from './ImportWarning';
 
 export type ImportSource = 'backup' | 'daylio' | 'dayOne' | 'todoist';
 
+/** A Todoist project, with a hash of the tasks that one export of it contained. */
+export interface ImportedProject {
+  projectId: string;
+  fingerprint: string;
+}
+
 export interface ImportContext {
   fileName: string;
   now: Instant;
@@ -19,6 +26,7 @@ export interface ImportContext {
   zone: TimeZone;
   /** Translates the labels that an importer adds to the user's text. */
   t: TFunction<'dataTransfer'>;
+  importedProjects: ImportedProject[];
 }
 
 export interface ParsedImport {
@@ -28,6 +36,7 @@ export interface ParsedImport {
   omittedMediaCount: number;
   /** By check-in id. The `mood` of these check-ins is provisional until the user maps the name. */
   unknownMoodNames: Map<string, string>;
+  projects: ImportedProject[];
 }
 
 /** A pure computation that yields its completed fraction, so that its caller can pause or stop it. */
@@ -40,6 +49,7 @@ export function createParsedImport(source: ImportSource): ParsedImport {
     warnings: [],
     omittedMediaCount: 0,
     unknownMoodNames: new Map(),
+    projects: [],
   };
 }
 
@@ -62,8 +72,9 @@ export function addRecord(
   name: CollectionName,
   candidate: unknown,
   position: Pick<ImportWarning, 'line' | 'itemNumber'>,
+  schema: ZodType<SyncedRecord> = COLLECTION_SCHEMAS[name],
 ): void {
-  const { data, error } = COLLECTION_SCHEMAS[name].safeParse(candidate);
+  const { data, error } = schema.safeParse(candidate);
   if (data?.deletedAt === null) {
     (parsed.records[name] as SyncedRecord[]).push(data);
     return;

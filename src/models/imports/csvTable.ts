@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { checkRecordCount, ImportError } from './ImportError';
 import type { ImportWarning } from './ImportWarning';
+import { normalizeValue } from './normalizeValue';
 import type { Steps } from './ParsedImport';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -36,8 +37,7 @@ function normalizeCell(cell: string): string {
 }
 
 function toColumnName(cell: string): string {
-  return cell
-    .trim()
+  return normalizeValue(cell)
     .toLowerCase()
     .replace(/[\s-]+/g, '_');
 }

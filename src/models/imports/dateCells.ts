@@ -1,5 +1,6 @@
 import { calendarDateSchema } from '../record';
 import { addDays, type CalendarDate } from '../time';
+import { normalizeValue } from './normalizeValue';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -28,9 +29,9 @@ const TWO_DIGIT_YEAR_PIVOT = 50;
 
 const WEEKDAY_PREFIX_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 const TIME_SUFFIX_PATTERN = /(?:t|,?\s+)\d\d?:\d\d.*$/;
-const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)\.?|(\d\d)(\d\d))$/;
-const YEAR_LAST_PATTERN = /^(\d\d?|[a-z]+)[-/., ]+(\d\d?|[a-z]+)[-/., ]+(\d{4}|\d\d)\.?$/;
-const TIME_PATTERN = /^(\d\d?)(?:[:.h](\d\d)(?:[:.]\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?$/;
+const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)|(\d\d)(\d\d))$/;
+const YEAR_LAST_PATTERN = /^(\d\d?|[a-z]+)[-/., ]+(\d\d?|[a-z]+)[-/., ]+(\d{4}|\d\d)$/;
+const TIME_PATTERN = /^(\d\d?)(?:[:.h](\d\d)(?:[:.]\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?\s?m)?$/;
 
 function readMonth(text: string): number {
   return /^\d/.test(text)
@@ -49,7 +50,7 @@ function buildDate(year: string, month: string, day: string): CalendarDate | nul
 }
 
 export function parseDateCell(cell: string): DateReadings {
-  const text = cell
+  const text = normalizeValue(cell)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY_PREFIX_PATTERN, '')
@@ -91,14 +92,15 @@ export function findDateOrder(dates: DateReadings[]): DateOrder | null {
 
 /** Returns the minute of the day. A spreadsheet writes an unformatted time as a fraction of a day. */
 export function parseTimeCell(cell: string): number | null {
+  const text = normalizeValue(cell).toLowerCase();
   // `0.30` is read as 00:30 below, and `0.75` cannot be.
-  if (/^0[.,](?:\d|[6-9]\d|\d{3,})$/.test(cell)) {
+  if (/^0[.,](?:\d|[6-9]\d|\d{3,})$/.test(text)) {
     return Math.min(
-      Math.round(Number(cell.replace(',', '.')) * MINUTES_PER_DAY),
+      Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY),
       MINUTES_PER_DAY - 1,
     );
   }
-  const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(cell.toLowerCase()) ?? [];
+  const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(text) ?? [];
   const hour = Number(hourText);
   const minute = Number(minuteText ?? 0);
   if (meridiem === undefined) {

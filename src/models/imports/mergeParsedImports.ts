@@ -1,6 +1,5 @@
-import { countRecords, mapCollections, type RecordSet } from '../backup/RecordSet';
+import { mapCollections, type RecordSet } from '../backup/RecordSet';
 import type { SyncedRecord } from '../record';
-import { checkRecordCount } from './ImportError';
 import type { ImportWarning } from './ImportWarning';
 import type { ParsedImport } from './ParsedImport';
 
@@ -23,12 +22,12 @@ export function mergeParsedImports(parts: [ParsedImport, ...ParsedImport[]]): Pa
         return !isDuplicate;
       });
   }) as RecordSet;
-  checkRecordCount(countRecords(records));
   return {
     source: parts[0].source,
     records,
     warnings: parts.flatMap((part) => part.warnings).concat(duplicateWarnings),
     omittedMediaCount: parts.reduce((total, part) => total + part.omittedMediaCount, 0),
     unknownMoodNames: new Map(parts.flatMap((part) => [...part.unknownMoodNames])),
+    projects: parts.flatMap((part) => part.projects),
   };
 }

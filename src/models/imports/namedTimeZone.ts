@@ -1,5 +1,6 @@
 import { utcOffsetSchema } from '../record';
 import { MINUTE_MS, toUtcMidnight, type Instant, type TimeZone } from '../time';
+import { normalizeValue } from './normalizeValue';
 
 const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)?\s*([+-])\s*(\d\d?)(?::?(\d\d))?$/i;
 
@@ -15,8 +16,9 @@ function readUtcOffset(format: Intl.DateTimeFormat, instant: Instant): number {
   return toUtcMidnight(date) / MINUTE_MS + minuteOfDay - Math.floor(instant / MINUTE_MS);
 }
 
-/** Resolves an IANA name or an offset such as `GMT -3:00`. Returns null for any other `name`. */
-export function findTimeZone(name: string): TimeZone | null {
+/** Resolves an IANA name or an offset such as `GMT -3:00`. Returns null for any other `value`. */
+export function findTimeZone(value: string): TimeZone | null {
+  const name = normalizeValue(value);
   const [, sign, hours, minutes = 0] = FIXED_OFFSET_PATTERN.exec(name) ?? [];
   if (sign !== undefined) {
     const magnitude = Number(hours) * 60 + Number(minutes);

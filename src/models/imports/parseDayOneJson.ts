@@ -7,8 +7,8 @@ import { toLocalMoment, type TimeZone } from '../time';
 import { addJournalEntry } from './addJournalEntry';
 import { convertMarkdownToHtml } from './convertMarkdownToHtml';
 import { checkRecordCount } from './ImportError';
-import { buildEntryBodies } from './importedText';
 import { findTimeZone } from './namedTimeZone';
+import { normalizeValue } from './normalizeValue';
 import {
   createParsedImport,
   type ImportContext,
@@ -17,6 +17,8 @@ import {
 } from './ParsedImport';
 
 const LEADING_HEADING_PATTERN = /^#{1,6}[ \t].{0,1000}(?:\n|$)/;
+/** Words with single spaces and no Markdown syntax, which need neither parser. */
+const PLAIN_HEADING_PATTERN = /^#+ ([a-z\d,:?']+(?: [a-z\d,:?']+)*)\n?$/i;
 const MEDIA_REFERENCE_PATTERN = /!\[\]\(dayone-moment:[^)\s]*\)/g;
 
 export const dayOneExportSchema = z.object({ entries: z.array(z.unknown()) });
@@ -27,8 +29,7 @@ const mediaListSchema = z.array(z.unknown()).catch([]);
 const timestampSchema = z
   .string()
   .transform((text) =>
-    text
-      .trim()
+    normalizeValue(text)
       .replace(' ', 'T')
       .replace(/ ?([+-]\d\d):?(\d\d)$/, '$1:$2'),
   )
@@ -57,8 +58,12 @@ function countMedia({ text, photos, videos, audios, pdfAttachments }: DayOneEntr
 
 /** A leading heading becomes the title, unless it is too long for one. */
 function splitTitle(markdown: string): { title: string; bodyMarkdown: string } {
-  const heading = LEADING_HEADING_PATTERN.exec(markdown)?.[0] ?? '';
-  const title = convertHtmlToText(convertMarkdownToHtml(heading));
+  const heading = LEADING_HEADING_PATTERN.exec(markdown)?.[0];
+  if (heading === undefined) {
+    return { title: '', bodyMarkdown: markdown };
+  }
+  const title =
+    PLAIN_HEADING_PATTERN.exec(heading)?.[1] ?? convertHtmlToText(convertMarkdownToHtml(heading));
   return title.length > MAX_ENTRY_TITLE_LENGTH
     ? { title: '', bodyMarkdown: markdown }
     : { title, bodyMarkdown: markdown.slice(heading.length) };
@@ -101,7 +106,8 @@ function addEntry(
     {
       key: `dayOne/${entry.uuid?.toUpperCase() || `${entry.creationDate}/${JSON.stringify(text)}`}`,
       title,
-      bodies: buildEntryBodies(bodyMarkdown, convertMarkdownToHtml),
+      text: bodyMarkdown,
+      convertToHtml: convertMarkdownToHtml,
       linkedCheckInIds: [],
       moment: toLocalMoment(entry.creationDate, zone),
       now,

@@ -4,7 +4,7 @@ import { MAX_ENTRY_TITLE_LENGTH } from '../journalEntry';
 import type { Mood } from '../mood';
 import { deriveId } from '../record';
 import { getTagKey, removeDuplicateTags } from '../tags';
-import { toInstant, toLocalMoment, type LocalMoment } from '../time';
+import { toInstant, toLocalMoment, type LocalMoment, type WallTime } from '../time';
 import { addJournalEntry } from './addJournalEntry';
 import { readCsvRows, type CsvHeader, type CsvRow } from './csvTable';
 import {
@@ -16,7 +16,8 @@ import {
   type DateReadings,
 } from './dateCells';
 import { ImportError } from './ImportError';
-import { buildEntryBodies, convertNoteToHtml, convertNoteToText } from './importedText';
+import { convertNoteToHtml, convertNoteToText } from './importedText';
+import { normalizeValue } from './normalizeValue';
 import {
   addRecord,
   createParsedImport,
@@ -25,6 +26,7 @@ import {
   type ParsedImport,
   type Steps,
 } from './ParsedImport';
+import { buildContentKey, createKeyIndexer } from './recordKeys';
 import { scaleSteps } from './steps';
 
 const COLUMNS = {
@@ -96,6 +98,13 @@ function splitActivities(cell: string): { influences: string[]; extraActivities:
   return { influences, extraActivities: activities.filter((name) => !influences.includes(name)) };
 }
 
+/** The file has no ids. The key has no zone, so it is the same on every device. */
+function buildRowKey({ cells }: DaylioRow, { date, minuteOfDay }: WallTime): string {
+  const activities = cells.activities.split('|').map(getTagKey).sort().join('|');
+  const content = [normalizeValue(cells.mood), activities, cells.note_title, cells.note];
+  return `daylio/${date}/${minuteOfDay}/${buildContentKey(content)}`;
+}
+
 function addCheckIn(
   parsed: ParsedImport,
   { line, cells }: DaylioRow,
@@ -116,11 +125,15 @@ function addCheckIn(
   const isNoteLong = note.length > MAX_CHECK_IN_NOTE_LENGTH;
   if (isNoteLong) {
     const title = cells.note_title.length <= MAX_ENTRY_TITLE_LENGTH ? cells.note_title : '';
-    const bodies = buildEntryBodies(title === '' ? titledBody : body, convertNoteToHtml);
+    const text = title === '' ? titledBody : body;
     parsed.warnings.push({ code: 'longNote', line, value: note });
-    addJournalEntry(parsed, { key, title, bodies, linkedCheckInIds: [id], moment, now }, { line });
+    addJournalEntry(
+      parsed,
+      { key, title, text, convertToHtml: convertNoteToHtml, linkedCheckInIds: [id], moment, now },
+      { line },
+    );
   }
-  const mood = DEFAULT_MOODS.get(getTagKey(cells.mood));
+  const mood = DEFAULT_MOODS.get(getTagKey(normalizeValue(cells.mood)));
   if (mood === undefined) {
     parsed.unknownMoodNames.set(id, cells.mood);
   }
@@ -155,19 +168,14 @@ export function* parseDaylioCsv(
     ROWS_READ_FRACTION,
     DATES_READ_FRACTION,
   );
-  const rowCountByMinute = new Map<string, number>();
+  const appendIndex = createKeyIndexer();
 
-  // Oldest first, so that the rows that a later export adds at the top change no earlier id.
+  // Daylio lists the newest row first.
   for (const [index, row] of rows.reverse().entries()) {
     const { line, cells } = row;
     const dates = parseDate(getDateText(row));
     const date = dates[dateOrder] ?? dates.dayFirst ?? dates.monthFirst;
     const minuteOfDay = parseTimeCell(cells.time);
-    // The key has no zone, so it is the same on every device. A skipped row takes its index too, so
-    // that fixing it changes no other id.
-    const minuteKey = `daylio/${date}/${minuteOfDay}`;
-    const indexInMinute = rowCountByMinute.get(minuteKey) ?? 0;
-    rowCountByMinute.set(minuteKey, indexInMinute + 1);
     if (date === null) {
       parsed.warnings.push({ code: 'unreadableDate', line, value: getDateText(row) });
     } else if (minuteOfDay === null) {
@@ -175,8 +183,9 @@ export function* parseDaylioCsv(
     } else if (cells.mood === '') {
       parsed.warnings.push({ code: 'missingMood', line });
     } else {
-      const moment = toLocalMoment(toInstant({ date, minuteOfDay }, context.zone), context.zone);
-      addCheckIn(parsed, row, { key: `${minuteKey}/${indexInMinute}`, moment }, context);
+      const wallTime = { date, minuteOfDay };
+      const moment = toLocalMoment(toInstant(wallTime, context.zone), context.zone);
+      addCheckIn(parsed, row, { key: appendIndex(buildRowKey(row, wallTime)), moment }, context);
     }
     yield DATES_READ_FRACTION + (1 - DATES_READ_FRACTION) * (index / rows.length);
   }

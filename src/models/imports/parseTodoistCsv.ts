@@ -1,9 +1,4 @@
-import {
-  CATEGORY_COLORS,
-  getCategoryKey,
-  MAX_CATEGORY_NAME_LENGTH,
-  type Category,
-} from '../category';
+import { CATEGORY_COLORS, MAX_CATEGORY_NAME_LENGTH, type Category } from '../category';
 import type { ParsedSchedule } from '../quickAdd/parseSchedulePhrase';
 import { deriveId } from '../record';
 import {
@@ -17,6 +12,7 @@ import {
 import { readCsvRows, type CsvHeader } from './csvTable';
 import type { ImportWarning } from './ImportWarning';
 import { splitText } from './importedText';
+import { normalizeValue } from './normalizeValue';
 import {
   addRecord,
   createParsedImport,
@@ -26,6 +22,7 @@ import {
   type Steps,
 } from './ParsedImport';
 import { scaleSteps } from './steps';
+import { buildTaskKeys, identifyProject } from './todoistIdentity';
 import { buildOutline, parseNumberCell, TODOIST_COLUMNS, type TodoistItem } from './todoistOutline';
 import { createScheduleParser, type ScheduleParser } from './todoistSchedule';
 
@@ -34,6 +31,7 @@ const PRIORITIES_BY_NUMBER: Priority[] = ['none', 'high', 'medium', 'low', 'none
 /** The extension, Todoist's project id and the number that a repeated download adds. */
 const FILE_NAME_SUFFIX_PATTERN = /(?:\s*\[\w+\])?(?:\s*\(\d+\))?(?:\.(?:csv|tsv|txt))*$/i;
 const ROWS_READ_FRACTION = 0.2;
+const IDENTIFIED_FRACTION = 0.3;
 
 type TaskContent = Pick<Task, 'title' | 'notes' | 'priority'> & Partial<ParsedSchedule>;
 
@@ -42,7 +40,7 @@ export function isTodoistHeader(columns: string[]): boolean {
 }
 
 function readPriority({ cells }: TodoistItem): Priority | undefined {
-  return PRIORITIES_BY_NUMBER[parseNumberCell(cells.priority.replace(/^p/i, ''))];
+  return PRIORITIES_BY_NUMBER[parseNumberCell(normalizeValue(cells.priority).replace(/^p/i, ''))];
 }
 
 /** A checklist item has only a title, so a subtask with anything more becomes a task. */
@@ -105,6 +103,7 @@ function readContent(
 }
 
 function buildCategory(
+  id: string,
   projectName: string,
   context: ImportContext,
   warnings: ImportWarning[],
@@ -113,7 +112,6 @@ function buildCategory(
   if (remainder !== '') {
     warnings.push({ code: 'longCategoryName', value: projectName });
   }
-  const id = deriveId(`todoist/${getCategoryKey(projectName)}`);
   // The import service assigns the colour and the order, which depend on the stored categories.
   return {
     id,
@@ -137,31 +135,30 @@ export function* parseTodoistCsv(
     ROWS_READ_FRACTION,
   );
   const items = buildOutline(rows, warnings);
-  const projectName = context.fileName.replace(FILE_NAME_SUFFIX_PATTERN, '').trim();
-  const category = buildCategory(
-    projectName || context.t('sources.todoist.name'),
-    context,
-    warnings,
+  const projectName =
+    context.fileName.replace(FILE_NAME_SUFFIX_PATTERN, '').trim() ||
+    context.t('sources.todoist.name');
+  const taskKeys = buildTaskKeys(items);
+  const project = yield* scaleSteps(
+    identifyProject(projectName, taskKeys, context.importedProjects),
+    ROWS_READ_FRACTION,
+    IDENTIFIED_FRACTION,
   );
+  const category = buildCategory(project.projectId, projectName, context, warnings);
   const parseSchedule = createScheduleParser(
     items.flatMap(({ cells }) => [cells.date, cells.deadline]),
     context,
   );
-  const taskCountByTitle = new Map<string, number>();
   const checklistItems = new Set<TodoistItem>();
 
   function addTask(item: TodoistItem, index: number): void {
     const subtasks = item.subtasks.filter(fitsChecklist).slice(0, MAX_CHECKLIST_ITEM_COUNT);
     const content = readContent(item, parseSchedule, context, warnings);
-    // The file has no ids. A task is its project, its title and its index among equal titles.
-    const titleKey = JSON.stringify(content.title.toLowerCase());
-    const titleIndex = taskCountByTitle.get(titleKey) ?? 0;
-    taskCountByTitle.set(titleKey, titleIndex + 1);
     if (content.notes.length > MAX_TASK_NOTES_LENGTH) {
       warnings.push({ code: 'notesTooLong', line: item.line, value: content.title });
       return;
     }
-    const id = deriveId(`${category.id}/${titleKey}/${titleIndex}`);
+    const id = deriveId(`${category.id}/${taskKeys[index]}`);
     const task: Task = {
       ...EMPTY_TASK,
       ...getImportTimestamps(context.now),
@@ -184,10 +181,11 @@ export function* parseTodoistCsv(
     if (!checklistItems.has(item)) {
       addTask(item, index);
     }
-    yield ROWS_READ_FRACTION + (1 - ROWS_READ_FRACTION) * (index / items.length);
+    yield IDENTIFIED_FRACTION + (1 - IDENTIFIED_FRACTION) * (index / items.length);
   }
   if (parsed.records.tasks.length > 0) {
     addRecord(parsed, 'categories', category, {});
+    parsed.projects.push(project);
   }
   return parsed;
 }

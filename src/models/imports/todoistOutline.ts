@@ -1,5 +1,6 @@
 import type { CsvRow } from './csvTable';
 import type { ImportWarning } from './ImportWarning';
+import { normalizeValue } from './normalizeValue';
 
 export const TODOIST_COLUMNS = {
   used: [
@@ -31,7 +32,7 @@ export interface TodoistItem extends TodoistRow {
 
 /** Accepts `2.0` and `2,00`, which a spreadsheet can make of `2`. */
 export function parseNumberCell(cell: string): number {
-  return Number(cell.replace(',', '.'));
+  return Number(normalizeValue(cell).replace(',', '.'));
 }
 
 /** Returns the tasks in file order, and adds to `warnings` the rows that belong to none. */
@@ -63,7 +64,7 @@ export function buildOutline(rows: TodoistRow[], warnings: ImportWarning[]): Tod
 
   for (const row of rows) {
     const { line, cells } = row;
-    const type = cells.type.toLowerCase();
+    const type = normalizeValue(cells.type).toLowerCase();
     if (type === 'task' && cells.content === '') {
       warnings.push({ code: 'missingTitle', line, value: cells.description });
       commentTarget = undefined;

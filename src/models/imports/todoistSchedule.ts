@@ -2,6 +2,7 @@ import { memoize } from 'lodash-es';
 import { parseSchedulePhrase, type ParsedSchedule } from '../quickAdd/parseSchedulePhrase';
 import { findDateOrder, isAmbiguousDate, parseDateCell, type DateReadings } from './dateCells';
 import { findTimeZone } from './namedTimeZone';
+import { normalizeValue } from './normalizeValue';
 import type { ImportContext } from './ParsedImport';
 
 /** Longer text is no date, and the phrase parser's time grows faster than its length. */
@@ -28,10 +29,11 @@ export function createScheduleParser(
   const findCachedZone = memoize(findTimeZone);
   const parseCachedDate = memoize(parseDateCell);
   const readDayAndMonth = (phrase: string): DateReadings =>
-    parseCachedDate(`${NUMERIC_DATE_PATTERN.exec(phrase)?.[1] ?? ''}/${LEAP_YEAR}`);
+    parseCachedDate(`${NUMERIC_DATE_PATTERN.exec(normalizeValue(phrase))?.[1] ?? ''}/${LEAP_YEAR}`);
   const fileOrder = findDateOrder(phrases.map(readDayAndMonth));
 
-  function parseSchedule(phrase: string, zoneName: string): ScheduleResult {
+  function parseSchedule(cell: string, zoneName: string): ScheduleResult {
+    const phrase = normalizeValue(cell);
     if (phrase.length > MAX_PHRASE_LENGTH) {
       return { schedule: null, code: 'unreadableDueDate' };
     }

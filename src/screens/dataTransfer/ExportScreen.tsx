@@ -11,10 +11,6 @@ import { StepScreen } from '../../components/StepScreen';
 import { useToast } from '../../components/useToast';
 import { useExclusiveAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import {
-  MAX_IMPORT_MEGABYTE_COUNT,
-  MAX_IMPORT_RECORD_COUNT,
-} from '../../models/imports/ImportError';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ExportKind } from '../../services/backup/createBackupService';
 import { COLLECTION_ICONS } from './transferIcons';
@@ -31,16 +27,13 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
   const { showToast } = useToast();
   const { runAction } = useExclusiveAction();
   const [runningKind, setRunningKind] = useState<ExportKind | null>(null);
-  const [exceedsLimits, setExceedsLimits] = useState(false);
 
   function exportFile(kind: ExportKind): void {
     runAction(async () => {
       setRunningKind(kind);
       const result = await backup.exportFile(kind).catch(() => 'failed' as const);
       setRunningKind(null);
-      if (result === 'exceedsImportLimits') {
-        setExceedsLimits(true);
-      } else if (result !== 'cancelled') {
+      if (result !== 'cancelled') {
         showToast({
           message: t(`export.${result}`),
           tone: result === 'exported' ? undefined : 'danger',
@@ -62,16 +55,6 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
         isLoading={runningKind === 'backup'}
         onPress={() => exportFile('backup')}
       />
-      {exceedsLimits && (
-        <Banner
-          tone="warning"
-          message={t('export.exceedsLimits')}
-          detail={t('export.exceedsLimitsDetail', {
-            megabyteCount: MAX_IMPORT_MEGABYTE_COUNT,
-            recordCount: MAX_IMPORT_RECORD_COUNT,
-          })}
-        />
-      )}
       <Banner
         icon={LockOpen}
         message={t('export.notEncrypted')}

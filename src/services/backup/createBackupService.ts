@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_RECORD_COUNT } from '../../models/imports/ImportError';
 import { toLocalDate } from '../../models/time';
 import type { LockService } from '../locks/createLockService';
 import type { ServiceContext } from '../ServiceContext';
@@ -14,8 +12,7 @@ const EXPORT_FORMATS = {
 
 export type ExportKind = keyof typeof EXPORT_FORMATS;
 
-/** `exceedsImportLimits` is a complete backup that is too large for this app to restore. */
-export type ExportResult = 'exported' | 'exceedsImportLimits' | 'cancelled' | 'notAuthenticated';
+export type ExportResult = 'exported' | 'cancelled' | 'notAuthenticated';
 
 export interface BackupService {
   /** Authenticates when a lock is on, then streams the file to the system's share sheet. */
@@ -33,25 +30,9 @@ export function createBackupService(
       return 'notAuthenticated';
     }
     const { fileSuffix, mimeType, stream } = EXPORT_FORMATS[kind];
-    const totals = { byteCount: 0, recordCount: 0 };
-
-    async function* measureChunks(): AsyncGenerator<string, void, void> {
-      for await (const { text, recordCount } of stream(context)) {
-        totals.byteCount += strToU8(text).length;
-        totals.recordCount += recordCount;
-        yield text;
-      }
-    }
-
     const name = `evenlark-${toLocalDate(clock.getTime(), clock)}-${fileSuffix}`;
-    if (
-      (await fileAccess.shareFile({ name, mimeType, textChunks: measureChunks() })) === 'cancelled'
-    ) {
-      return 'cancelled';
-    }
-    const isTooLarge =
-      totals.byteCount > MAX_IMPORT_BYTE_COUNT || totals.recordCount > MAX_IMPORT_RECORD_COUNT;
-    return kind === 'backup' && isTooLarge ? 'exceedsImportLimits' : 'exported';
+    const result = await fileAccess.shareFile({ name, mimeType, textChunks: stream(context) });
+    return result === 'shared' ? 'exported' : 'cancelled';
   }
 
   return { exportFile };

@@ -4,7 +4,11 @@ import { listCategories } from '../../db/repositories/categoryRepository';
 import { findRecords } from '../../db/repositories/recordRepository';
 import { COLLECTION_TABLES, listRecordIds } from '../../db/repositories/transferRepository';
 import { createFormatter } from '../../i18n/createFormatter';
-import { formatBackupStart } from '../../models/backup/backupFile';
+import {
+  BACKUP_END,
+  formatBackupStart,
+  formatCollectionStart,
+} from '../../models/backup/backupLines';
 import {
   CHECK_IN_COLUMNS,
   formatCsvHeader,
@@ -24,12 +28,7 @@ import type { ServiceContext } from '../ServiceContext';
 
 const RECORDS_PER_PAGE = 200;
 
-export interface ExportChunk {
-  text: string;
-  recordCount: number;
-}
-
-export type ExportStream = AsyncGenerator<ExportChunk, void, void>;
+type ExportStream = AsyncGenerator<string, void, void>;
 
 /** Yields the live records in non-empty pages, oldest first. Only their ids are all in memory. */
 async function* readPages<Name extends CollectionName>(
@@ -45,28 +44,28 @@ async function* readPages<Name extends CollectionName>(
   }
 }
 
-/** One record a line, so that the file can be read and compared with text tools. */
+/** Writes one record a line, which is the layout that `createBackupLineParser` reads. */
 export async function* streamBackup({ database, device }: ServiceContext): ExportStream {
-  yield { text: formatBackupStart(device.clock.getTime()), recordCount: 0 };
+  yield formatBackupStart(device.clock.getTime());
   for (const [index, name] of COLLECTION_NAMES.entries()) {
     const { emptyContent } = COLLECTION_TABLES[name];
     // Omits the local and derived columns without validating, so that no row can block a backup.
     const fields = ['id', 'updatedAt', 'deletedAt', ...Object.keys(emptyContent)];
     let separator = '\n';
-    yield { text: `${index === 0 ? '' : ','}\n"${name}":[`, recordCount: 0 };
+    yield `${index === 0 ? '' : ','}\n${formatCollectionStart(name)}`;
     for await (const records of readPages(database, name)) {
       const lines = records.map((record) => JSON.stringify(pick(record, fields)));
-      yield { text: separator + lines.join(',\n'), recordCount: records.length };
+      yield separator + lines.join(',\n');
       separator = ',\n';
     }
-    yield { text: '\n]', recordCount: 0 };
+    yield '\n]';
   }
-  yield { text: '\n}}\n', recordCount: 0 };
+  yield `\n${BACKUP_END}\n`;
 }
 
 export async function* streamJournal({ database, device, i18n }: ServiceContext): ExportStream {
   const formatter = createFormatter(device.locale, i18n.t);
-  yield { text: `# ${i18n.t('dataTransfer:export.journal.name')}\n\n`, recordCount: 0 };
+  yield `# ${i18n.t('dataTransfer:export.journal.name')}\n\n`;
   for await (const entries of readPages(database, 'journalEntries')) {
     const texts = entries.map((entry) => {
       const { date, minuteOfDay } = toWallTime(entry.writtenAt, entry.utcOffset);
@@ -75,27 +74,27 @@ export async function* streamJournal({ database, device, i18n }: ServiceContext)
         `${formatter.formatLongDate(date)}, ${formatter.formatTime(minuteOfDay)}`,
       );
     });
-    yield { text: texts.join(''), recordCount: entries.length };
+    yield texts.join('');
   }
 }
 
 export async function* streamTasks({ database, device }: ServiceContext): ExportStream {
   const categoriesById = keyBy(await listCategories(database), 'id');
-  yield { text: formatCsvHeader(TASK_COLUMNS), recordCount: 0 };
+  yield formatCsvHeader(TASK_COLUMNS);
   for await (const tasks of readPages(database, 'tasks')) {
     const rows = tasks.map((task) =>
       toTaskCells(task, categoriesById[task.categoryId ?? '']?.name ?? '', device.clock),
     );
-    yield { text: formatCsvRows(rows), recordCount: rows.length };
+    yield formatCsvRows(rows);
   }
 }
 
 export async function* streamCheckIns({ database, i18n }: ServiceContext): ExportStream {
-  yield { text: formatCsvHeader(CHECK_IN_COLUMNS), recordCount: 0 };
+  yield formatCsvHeader(CHECK_IN_COLUMNS);
   for await (const checkIns of readPages(database, 'checkIns')) {
     const rows = checkIns.map((checkIn) =>
       toCheckInCells(checkIn, i18n.t(`moods.${checkIn.mood}`)),
     );
-    yield { text: formatCsvRows(rows), recordCount: rows.length };
+    yield formatCsvRows(rows);
   }
 }

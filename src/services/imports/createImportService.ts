@@ -1,4 +1,8 @@
 import { sortBy } from 'lodash-es';
+import {
+  listImportedProjects,
+  saveImportedProjects,
+} from '../../db/repositories/importedProjectRepository';
 import type { PickedFile } from '../../device/FileAccess';
 import { mapCollections, type RecordCounts } from '../../models/backup/RecordSet';
 import {
@@ -51,8 +55,9 @@ export function createImportService({ database, device, i18n }: ServiceContext):
     const checkpoint = createCheckpoint(clock, options);
     await checkpoint(0);
     const t = i18n.getFixedT(null, 'dataTransfer');
+    const importedProjects = await listImportedProjects(database);
     const parsed = await parsePickedFile(file, {
-      context: { fileName: file.name, now: clock.getTime(), zone: clock, t },
+      context: { fileName: file.name, now: clock.getTime(), zone: clock, t, importedProjects },
       decodeText: fileAccess.decodeText,
       checkpoint: scaleCheckpoint(checkpoint, 0, PARSED_FRACTION),
     });
@@ -79,13 +84,14 @@ export function createImportService({ database, device, i18n }: ServiceContext):
     },
     async importRecords(preview, { moodMapping = new Map(), ...options } = {}) {
       const records = applyMoodMapping(preview, moodMapping);
-      return database.runTransaction((transaction) =>
-        writeRecords(
+      return database.runTransaction(async (transaction) => {
+        await saveImportedProjects(transaction, preview.projects);
+        return writeRecords(
           transaction,
           { source: preview.source, records },
           createProgressReporter(options),
-        ),
-      );
+        );
+      });
     },
   };
 }

@@ -116,6 +116,11 @@ it.each([
     buildPatchedZip((entry) => entry.writeUInt32LE(2 ** 30, 24)),
   ],
   [
+    'has another CRC than it declares',
+    'damagedArchive',
+    buildPatchedZip((entry) => entry.writeUInt32LE(1, 16)),
+  ],
+  [
     'inflates beyond its declared size',
     'damagedArchive',
     buildPatchedZip((entry) => entry.writeUInt32LE(10, 24)),

@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { sumBy } from 'lodash-es';
 import type { FileAccess, PickedFile } from '../../device/FileAccess';
+import { createBackupLineParser, hasBackupLayout } from '../../models/backup/backupLines';
 import { countRecords } from '../../models/backup/RecordSet';
 import { checkByteCount, checkRecordCount, ImportError } from '../../models/imports/ImportError';
 import type { ImportWarning } from '../../models/imports/ImportWarning';
@@ -8,11 +9,14 @@ import { mergeParsedImports } from '../../models/imports/mergeParsedImports';
 import type { ImportContext, ParsedImport } from '../../models/imports/ParsedImport';
 import { parseImportText } from '../../models/imports/parseImportText';
 import { runSteps, scaleCheckpoint, type Checkpoint } from './progress';
+import { readLines } from './readLines';
 import { extractZipEntry, isZipArchive, listZipEntries, type ZipEntry } from './zipArchive';
 
 const TEXT_FILE_PATTERN = /\.(?:json|csv)$/i;
 const METADATA_PATH_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._)/;
 const EXTRACTED_FRACTION = 0.2;
+/** Covers the first line of a backup. */
+const LEADING_BYTE_COUNT = 256;
 
 export interface ParseOptions {
   context: ImportContext;
@@ -86,6 +90,21 @@ async function parseArchive(file: PickedFile, options: ParseOptions): Promise<Pa
   ]);
 }
 
+/** Applies no import limit, so that every backup that the app exports can be restored. */
+async function parseBackupLines(
+  file: PickedFile,
+  { decodeText, checkpoint }: ParseOptions,
+): Promise<ParsedImport> {
+  const parser = createBackupLineParser();
+  for await (const { lines, endOffset } of readLines(file, decodeText)) {
+    for (const line of lines) {
+      parser.parseLine(line);
+      await checkpoint(endOffset / file.byteCount);
+    }
+  }
+  return parser.getResult();
+}
+
 export async function parsePickedFile(
   file: PickedFile,
   options: ParseOptions,
@@ -93,7 +112,12 @@ export async function parsePickedFile(
   if (await isZipArchive(file)) {
     return parseArchive(file, options);
   }
+  if (hasBackupLayout(await options.decodeText(await file.readBytes(0, LEADING_BYTE_COUNT)))) {
+    return mergeParsedImports([await parseBackupLines(file, options)]);
+  }
   checkByteCount(file.byteCount);
   const steps = parseImportText(await file.readText(), options.context);
-  return mergeParsedImports([await runSteps(steps, options.checkpoint)]);
+  const parsed = await runSteps(steps, options.checkpoint);
+  checkRecordCount(countRecords(parsed.records));
+  return mergeParsedImports([parsed]);
 }

@@ -1,4 +1,5 @@
-import { Inflate, strFromU8 } from 'fflate';
+import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { noop } from 'lodash-es';
 import type { PickedFile } from '../../device/FileAccess';
 import { checkByteCount, ImportError } from '../../models/imports/ImportError';
 import type { Checkpoint } from './progress';
@@ -31,6 +32,7 @@ export interface ZipEntry {
   pathBytes: Uint8Array;
   isEncrypted: boolean;
   method: number;
+  crc: number;
   byteCount: number;
   compressedByteCount: number;
   headerOffset: number;
@@ -112,6 +114,7 @@ function parseEntry(directory: DataView, offset: number): { entry: ZipEntry; nex
     pathBytes: new Uint8Array(directory.buffer, directory.byteOffset + pathOffset, pathLength),
     isEncrypted: directory.getUint16(offset + 8, true) % 2 === ENCRYPTED_FLAG,
     method: directory.getUint16(offset + 10, true),
+    crc: directory.getInt32(offset + 16, true),
     byteCount: readField(24),
     compressedByteCount: readField(20),
     headerOffset: readField(42),
@@ -132,7 +135,7 @@ export async function listZipEntries(file: PickedFile): Promise<ZipEntry[]> {
   return entries;
 }
 
-/** Allocates `entry.byteCount` bytes, and rejects an entry that inflates to any other size. */
+/** Allocates `entry.byteCount` bytes, and rejects an entry that inflates to another size or CRC. */
 export async function extractZipEntry(
   file: PickedFile,
   entry: ZipEntry,
@@ -156,10 +159,14 @@ export async function extractZipEntry(
 
   const output = new Uint8Array(entry.byteCount);
   let outputLength = 0;
+  // This stream is the only public access to fflate's CRC-32, which it computes as a signed integer.
+  const checksum = new ZipPassThrough('');
+  checksum.ondata = noop;
   function appendBytes(bytes: Uint8Array): void {
     // `set` throws when the bytes exceed the declared size.
     output.set(bytes, outputLength);
     outputLength += bytes.length;
+    checksum.push(bytes);
   }
   const inflater =
     entry.method === METHODS.stored ? { push: appendBytes } : new Inflate(appendBytes);
@@ -173,6 +180,7 @@ export async function extractZipEntry(
     }
     await checkpoint(offset / compressedByteCount);
   }
-  checkArchive(outputLength === entry.byteCount);
+  checksum.push(new Uint8Array(), true);
+  checkArchive(outputLength === entry.byteCount && checksum.crc === entry.crc);
   return output;
 }
