@@ -1,5 +1,5 @@
 import { sortBy } from 'lodash-es';
-import type { Mood } from './mood';
+import { MOODS, type Mood } from './mood';
 import { toSearchText } from './searchText';
 import { buildSnippet, type Snippet } from './snippet';
 import type { CalendarDate, Instant } from './time';
@@ -12,10 +12,20 @@ export interface SearchResult {
   id: string;
   /** Null for an open task. */
   date: CalendarDate | null;
-  /** Set for a check-in, whose mood stands in for a title. */
+  /** Set for a check-in, whose title is the name of this mood. */
   mood: Mood | null;
   title: Snippet;
   detail: Snippet;
+}
+
+export interface SearchTerm {
+  text: string;
+  /** The moods whose name contains `text`. Mood names are translated, so no row stores them. */
+  moods: Mood[];
+}
+
+export function buildSearchTerm(text: string, moodNames: Record<Mood, string>): SearchTerm {
+  return { text, moods: MOODS.filter((mood) => toSearchText(moodNames[mood]).includes(text)) };
 }
 
 /** The detail is cut around a term that the title does not show, when there is one. */

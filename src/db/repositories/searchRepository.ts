@@ -1,8 +1,8 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm';
+import { and, desc, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { orderBy } from 'lodash-es';
 import { buildPage, PAGE_SIZE, type Page } from '../../models/page';
-import type { SearchCursor, SearchKind } from '../../models/searchResult';
+import type { SearchCursor, SearchKind, SearchTerm } from '../../models/searchResult';
 import type { CalendarDate, Instant } from '../../models/time';
 import { matchesSearch } from '../conditions';
 import type { Reader } from '../createDatabase';
@@ -20,6 +20,7 @@ interface SearchSource {
   condition: SQL;
   date: SQLiteColumn | SQL;
   at: SQLiteColumn;
+  mood?: SQLiteColumn;
 }
 
 /** Open tasks have no day, and sort before everything that has one. */
@@ -40,6 +41,7 @@ const SOURCES: SearchSource[] = [
     condition: isLiveCheckIn,
     date: checkIns.localDate,
     at: checkIns.at,
+    mood: checkIns.mood,
   },
   {
     kind: 'journalEntry',
@@ -50,12 +52,18 @@ const SOURCES: SearchSource[] = [
   },
 ];
 
+function matchesTerm({ table, mood }: SearchSource, { text, moods }: SearchTerm): SQL | undefined {
+  const matchesMood = mood !== undefined && moods.length > 0 ? inArray(mood, moods) : undefined;
+  return or(matchesMood, matchesSearch(table.searchText, text));
+}
+
 async function listSourceMatches(
   reader: Reader,
-  { kind, table, condition, date, at }: SearchSource,
-  query: string,
+  source: SearchSource,
+  terms: readonly SearchTerm[],
   cursor: SearchCursor | null,
 ): Promise<SearchMatch[]> {
+  const { kind, table, condition, date, at } = source;
   const isAfterCursor =
     cursor === null
       ? undefined
@@ -67,7 +75,7 @@ async function listSourceMatches(
       id: sql<string>`${table.id}`,
     })
     .from(table)
-    .where(and(condition, isAfterCursor, matchesSearch(table.searchText, query)))
+    .where(and(condition, isAfterCursor, ...terms.map((term) => matchesTerm(source, term))))
     .orderBy(desc(date), desc(at), desc(table.id))
     .limit(PAGE_SIZE + 1);
   return rows.map((row) => ({ ...row, kind }));
@@ -77,12 +85,12 @@ async function listSourceMatches(
 export async function listSearchMatches(
   reader: Reader,
   kinds: readonly SearchKind[],
-  query: string,
+  terms: readonly SearchTerm[],
   cursor: SearchCursor | null,
 ): Promise<Page<SearchMatch, SearchCursor>> {
   const matchesBySource = await Promise.all(
     SOURCES.filter((source) => kinds.includes(source.kind)).map((source) =>
-      listSourceMatches(reader, source, query, cursor),
+      listSourceMatches(reader, source, terms, cursor),
     ),
   );
   const matches = orderBy(matchesBySource.flat(), ['date', 'at', 'id'], ['desc', 'desc', 'desc']);

@@ -10,7 +10,6 @@ import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMoodNames } from '../../hooks/useMoodNames';
 import type { SearchResult } from '../../models/searchResult';
 import type { Snippet } from '../../models/snippet';
 import { applyOpacity } from '../../theme/colors';
@@ -57,9 +56,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { t } = useTranslation('search');
   const formatter = useFormatter();
   const today = useToday();
-  const moodNames = useMoodNames();
-  const { kind, date, mood, detail } = result;
-  const title = mood === null ? result.title : [{ text: moodNames[mood], isMatch: false }];
+  const { kind, date, title, detail } = result;
 
   return (
     <Pressable feedback="highlight" onPress={() => onPress(result)} style={styles.row}>

@@ -61,6 +61,17 @@ it('requires every term, and shows the one that the title lacks', async () => {
   expect(items.map(listMatchedTexts)).toEqual([['River', 'heron']]);
 });
 
+it('matches the name of a mood together with other terms', async () => {
+  const app = await createTestApp();
+  await app.insert(checkInTable, [
+    buildCheckIn({ mood: 1, note: 'Dentist' }),
+    buildCheckIn({ mood: 1, note: 'Rain' }),
+    buildCheckIn({ mood: 5, note: 'Dentist' }),
+  ]);
+  const { items } = await app.search.listResults({ query: 'awful dentist' }, null);
+  expect(items.map(listMatchedTexts)).toEqual([['Awful', 'Dentist']]);
+});
+
 it('filters by kind', async () => {
   const app = await createAppWithText('Café');
   const { items } = await app.search.listResults({ query: 'cafe', kind: 'checkIn' }, null);

@@ -8,9 +8,11 @@ import { taskTable } from '../../db/tables/taskTables';
 import type { CheckIn } from '../../models/checkIn';
 import type { JournalEntry } from '../../models/journalEntry';
 import { convertHtmlToText } from '../../models/journalHtml';
+import type { Mood } from '../../models/mood';
 import type { Page } from '../../models/page';
 import {
   buildResultTexts,
+  buildSearchTerm,
   SEARCH_KINDS,
   type SearchCursor,
   type SearchKind,
@@ -50,9 +52,11 @@ function toTaskResult(task: Task, terms: string[]): SearchResult {
 function toCheckInResult(
   { id, localDate, mood, feelings, influences, note }: CheckIn,
   terms: string[],
+  moodNames: Record<Mood, string>,
 ): SearchResult {
   const detail = [[...feelings, ...influences].join(', '), note].filter(Boolean).join(' · ');
-  return { kind: 'checkIn', id, date: localDate, mood, ...buildResultTexts('', detail, terms) };
+  const texts = buildResultTexts(moodNames[mood], detail, terms);
+  return { kind: 'checkIn', id, date: localDate, mood, ...texts };
 }
 
 function toEntryResult(
@@ -67,6 +71,7 @@ async function loadResults(
   reader: Reader,
   matches: SearchMatch[],
   terms: string[],
+  moodNames: Record<Mood, string>,
 ): Promise<SearchResult[]> {
   const listIds = (kind: SearchKind): string[] =>
     matches.filter((match) => match.kind === kind).map((match) => match.id);
@@ -78,7 +83,7 @@ async function loadResults(
   const resultsById = keyBy(
     [
       ...tasks.map((task) => toTaskResult(task, terms)),
-      ...checkIns.map((checkIn) => toCheckInResult(checkIn, terms)),
+      ...checkIns.map((checkIn) => toCheckInResult(checkIn, terms, moodNames)),
       ...entries.map((entry) => toEntryResult(entry, terms)),
     ],
     'id',
@@ -88,6 +93,7 @@ async function loadResults(
 
 export function createSearchService({
   database,
+  i18n,
   locks,
 }: ServiceContext & { locks: LockService }): SearchService {
   async function searchKinds(
@@ -99,8 +105,10 @@ export function createSearchService({
     if (terms.length === 0) {
       return { items: [], nextCursor: null };
     }
-    const { items, nextCursor } = await listSearchMatches(database, kinds, query, cursor);
-    return { items: await loadResults(database, items, terms), nextCursor };
+    const moodNames = i18n.t('moods', { returnObjects: true });
+    const searchTerms = terms.map((term) => buildSearchTerm(term, moodNames));
+    const { items, nextCursor } = await listSearchMatches(database, kinds, searchTerms, cursor);
+    return { items: await loadResults(database, items, terms, moodNames), nextCursor };
   }
 
   return {
