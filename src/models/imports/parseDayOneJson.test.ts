@@ -91,3 +91,11 @@ it('reports bad and empty entries by number, and imports the rest', () => {
     { code: 'emptyEntry', itemNumber: 3 },
   ]);
 });
+
+it.each([
+  ["# Who's there, at 9:15?", "Who's there, at 9:15?"],
+  ['## A _quiet_ day\\! ##', 'A quiet day!'],
+])('reads the heading %s as the title', (heading, title) => {
+  const { records } = parseText(buildDayOneJson([{ text: `${heading}\nRain` }]));
+  expect(records.journalEntries).toMatchObject([{ title, body: '<p>Rain</p>' }]);
+});

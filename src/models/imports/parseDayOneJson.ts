@@ -23,7 +23,8 @@ const MEDIA_REFERENCE_PATTERN = /!\[\]\(dayone-moment:[^)\s]*\)/g;
 
 export const dayOneExportSchema = z.object({ entries: z.array(z.unknown()) });
 
-const mediaListSchema = z.array(z.unknown()).catch([]);
+/** Most entries omit these lists, and `default` avoids the error that `catch` would build for each. */
+const mediaListSchema = z.array(z.unknown()).default([]).catch([]);
 
 /** Also accepts a space before the time, and an offset without a colon. */
 const timestampSchema = z
