@@ -34,12 +34,22 @@ export function QuickAddForm({ draftStore }: { draftStore: StoreApi<QuickAddDraf
     inputRef.current?.focus();
   }
 
+  // Some keyboards insert a line break instead of submitting, and pasted text can hold several.
+  function handleChangeText(text: string): void {
+    if (text.includes('\n') && text.replace('\n', '') === draft.text) {
+      submitDraft();
+    } else {
+      setText(text.replace(/[\r\n]+/g, ' '));
+    }
+  }
+
   return (
     <View>
       <View style={styles.field}>
         <Input
           ref={inputRef}
           autoFocus
+          multiline
           variant="reading"
           submitBehavior="submit"
           enterKeyHint="done"
@@ -47,7 +57,7 @@ export function QuickAddForm({ draftStore }: { draftStore: StoreApi<QuickAddDraf
           accessibilityHint={t('quickAdd.hint')}
           placeholder={t('quickAdd.placeholder')}
           value={draft.text}
-          onChangeText={setText}
+          onChangeText={handleChangeText}
           onSubmitEditing={submitDraft}
           style={styles.input}
         />
@@ -112,7 +122,14 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: 160,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   // As tall as one line of chips, so that the field does not move when the first one appears.
   feedback: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: spacing.xs },
   hint: { paddingHorizontal: spacing.xs },
