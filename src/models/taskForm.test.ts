@@ -15,6 +15,17 @@ describe('getTaskChanges', () => {
     );
   });
 
+  it('ignores a checked step and a blank step', () => {
+    const step = { id: createId(), title: 'Tickets', isDone: false };
+    const checklist = [
+      { ...step, isDone: true },
+      { id: createId(), title: ' ', isDone: false },
+    ];
+    expect(getTaskChanges({ ...initial, checklist: [step] }, { ...initial, checklist })).toEqual(
+      {},
+    );
+  });
+
   it('returns both due fields when one changes', () => {
     expect(getTaskChanges(initial, { ...initial, dueDate: '2027-01-13' })).toEqual({
       dueDate: '2027-01-13',

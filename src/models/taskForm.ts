@@ -51,12 +51,17 @@ export function toFormValues(task: TaskFormValues): TaskFormValues {
   return pick(task, taskFormSchema.keyof().options);
 }
 
+/** Leaves out blank steps, which are not saved, and `isDone`, which is saved as it changes. */
+function toComparableValues(values: TaskFormValues): Record<string, unknown> {
+  const steps = values.checklist.filter((item) => item.title.trim() !== '');
+  return { ...values, checklist: steps.map((item) => omit(item, 'isDone')) };
+}
+
 /** Returns only what differs, so that saving cannot undo an edit that arrived in the meantime. */
 export function getTaskChanges(initial: TaskFormValues, values: TaskFormValues): TaskChanges {
-  const changes: TaskChanges = pickBy(
-    values,
-    (value, field) => !isEqual(value, initial[field as keyof TaskFormValues]),
-  );
+  const before = toComparableValues(initial);
+  const after = toComparableValues(values);
+  const changes: TaskChanges = pickBy(values, (_, field) => !isEqual(before[field], after[field]));
   // At most one of these two may be set, so they are written together.
   const isDueChanged = 'dueDate' in changes || 'dueAt' in changes;
   return isDueChanged ? { ...changes, dueDate: values.dueDate, dueAt: values.dueAt } : changes;

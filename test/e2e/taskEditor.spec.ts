@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import type { RunningApp } from './support/launchApp';
 import { getTaskRow, openTasksTab } from './support/taskGestures';
 
 async function startNewTask(page: Page, title: string): Promise<void> {
@@ -7,6 +8,47 @@ async function startNewTask(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: 'New task' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
 }
+
+async function openTaskWithSteps(app: RunningApp): Promise<void> {
+  await app.evaluate(({ services }) =>
+    services.tasks.createTask({
+      title: 'Pack',
+      checklist: ['Tickets', 'Boots'].map((title) => ({
+        id: crypto.randomUUID(),
+        title,
+        isDone: false,
+      })),
+    }),
+  );
+  await openTasksTab(app.page);
+  await getTaskRow(app.page, 'Pack').click();
+}
+
+test('saves a checked step without Save, and closes without asking', async ({ openApp, page }) => {
+  await openTaskWithSteps(await openApp());
+  await page.getByRole('checkbox', { name: 'Boots' }).click();
+  await expect(page.getByText('Checklist · 1 of 2')).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(getTaskRow(page, 'Pack')).toHaveAccessibleName(/1 of 2 steps done/);
+});
+
+test('keeps a checked step when the other edits are discarded', async ({ openApp, page }) => {
+  await openTaskWithSteps(await openApp());
+  await page.getByRole('button', { name: 'Remove Tickets' }).click();
+  await page.getByRole('checkbox', { name: 'Boots' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(getTaskRow(page, 'Pack')).toHaveAccessibleName(/1 of 2 steps done/);
+});
+
+test('unchecks a step that cannot be saved', async ({ openApp, page }) => {
+  const app = await openApp();
+  await openTaskWithSteps(app);
+  await app.evaluate(({ device }) => device.sqlDriver.setDiskFull(true));
+  await page.getByRole('checkbox', { name: 'Boots' }).click();
+  await expect(page.getByText(/^That didn’t work/)).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Boots' })).not.toBeChecked();
+});
 
 test('stores one task when Save is tapped twice', async ({ openApp, page }) => {
   await openApp();

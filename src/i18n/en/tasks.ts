@@ -141,6 +141,7 @@ export const tasks = {
     reminder: 'Reminder',
     none: 'None',
     reminderInPast: 'Reminder must be in the future',
+    reminderNotSaved: 'Not saved yet. Choose a later reminder, or clear it.',
     reminderShortcuts: {
       atDueTime: 'At due time',
       hourBefore: '1 hour before',

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { Icon } from '../../../components/Icon';
 import { Pressable } from '../../../components/Pressable';
-
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import { createId } from '../../../models/record';
@@ -14,7 +13,12 @@ import { createStyles } from '../../../theme/createStyles';
 import { ChecklistRow } from './ChecklistRow';
 import type { EditorForm } from './useTaskForm';
 
-export function ChecklistField({ form }: { form: EditorForm }): ReactNode {
+interface ChecklistFieldProps {
+  form: EditorForm;
+  onToggleStep: (index: number) => void;
+}
+
+export function ChecklistField({ form, onToggleStep }: ChecklistFieldProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('tasks');
   const { control } = form;
@@ -53,6 +57,7 @@ export function ChecklistField({ form }: { form: EditorForm }): ReactNode {
           form={form}
           index={index}
           onInsertBelow={(titles) => insertSteps(index + 1, titles)}
+          onToggle={() => onToggleStep(index)}
           onRemove={() => remove(index)}
         />
       ))}

@@ -16,6 +16,7 @@ interface ChecklistRowProps {
   index: number;
   /** Returns false when the checklist has no room for `titles`. */
   onInsertBelow: (titles: string[]) => boolean;
+  onToggle: () => void;
   onRemove: () => void;
 }
 
@@ -23,6 +24,7 @@ export function ChecklistRow({
   form: { control },
   index,
   onInsertBelow,
+  onToggle,
   onRemove,
 }: ChecklistRowProps): ReactNode {
   const styles = useStyles();
@@ -48,7 +50,7 @@ export function ChecklistRow({
       <Checkbox
         isChecked={doneField.value}
         accessibilityLabel={title || stepName}
-        onChange={doneField.onChange}
+        onChange={onToggle}
       />
       <View style={styles.texts}>
         <Input
@@ -87,7 +89,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 2,
-
     paddingLeft: 6,
     paddingRight: 2,
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -20,21 +20,35 @@ import { CategoryField } from './CategoryField';
 import { StoredTaskActions } from './StoredTaskActions';
 import { TextFields } from './TextFields';
 import { TimingFields } from './TimingFields';
-import { useTaskForm, type EditorForm, type TaskFormOptions } from './useTaskForm';
+import {
+  hasUnsavedChanges,
+  useTaskForm,
+  type EditorForm,
+  type TaskFormOptions,
+} from './useTaskForm';
+
+interface FormGuardProps extends Pick<TaskFormOptions, 'initialValues'> {
+  form: EditorForm;
+  isFinished: boolean;
+}
 
 /** Its own component, so that the first keystroke does not re-render the form. */
-function FormGuard({ form, isFinished }: { form: EditorForm; isFinished: boolean }): ReactNode {
-  const { isDirty } = useFormState({ control: form.control });
-  return <DiscardGuard hasUnsavedChanges={isDirty} isFinished={isFinished} />;
+function FormGuard({ form, initialValues, isFinished }: FormGuardProps): ReactNode {
+  const isChanged = useWatch({
+    control: form.control,
+    compute: (values) => hasUnsavedChanges(initialValues, values),
+  });
+  return <DiscardGuard hasUnsavedChanges={isChanged} isFinished={isFinished} />;
 }
 
 export function TaskForm(options: TaskFormOptions): ReactNode {
-  const { taskId } = options;
+  const { taskId, initialValues } = options;
   const { t } = useTranslation(['tasks', 'common']);
   const navigation = useAppNavigation();
   const { tasks } = useServices();
   const { toggleTask, skipOccurrence } = useTaskActions();
-  const { form, failure, isFinished, saveTask, saveAsNewTask, closeEditor } = useTaskForm(options);
+  const { form, failure, isFinished, saveTask, saveAsNewTask, toggleStep, closeEditor } =
+    useTaskForm(options);
   const { control } = form;
   // The form does not hold the status, so it always shows the stored one.
   const { data: storedTask = null } = useDatabaseQuery({
@@ -75,6 +89,7 @@ export function TaskForm(options: TaskFormOptions): ReactNode {
         isNewTask={taskId === undefined}
         storedTask={storedTask}
         onToggle={toggleStoredTask}
+        onToggleStep={toggleStep}
       />
       <SectionLabel label={t('editor.when')} />
       <TimingFields form={form} />
@@ -116,7 +131,7 @@ export function TaskForm(options: TaskFormOptions): ReactNode {
           onDeleted={closeEditor}
         />
       )}
-      <FormGuard form={form} isFinished={isFinished} />
+      <FormGuard form={form} initialValues={initialValues} isFinished={isFinished} />
     </ScrollScreen>
   );
 }

@@ -19,9 +19,16 @@ interface TextFieldsProps {
   isNewTask: boolean;
   storedTask: Task | null;
   onToggle: () => void;
+  onToggleStep: (index: number) => void;
 }
 
-export function TextFields({ form, isNewTask, storedTask, onToggle }: TextFieldsProps): ReactNode {
+export function TextFields({
+  form,
+  isNewTask,
+  storedTask,
+  onToggle,
+  onToggleStep,
+}: TextFieldsProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['tasks', 'common']);
   const formatter = useFormatter();
@@ -110,7 +117,7 @@ export function TextFields({ form, isNewTask, storedTask, onToggle }: TextFields
           </>
         )}
       />
-      <ChecklistField form={form} />
+      <ChecklistField form={form} onToggleStep={onToggleStep} />
     </RowGroup>
   );
 }

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEmpty } from 'lodash-es';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useToast } from '../../../components/useToast';
-import { useExclusiveAction } from '../../../hooks/useAction';
+import { useAction, useExclusiveAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { createId } from '../../../models/record';
 import type { Task } from '../../../models/task';
@@ -29,7 +30,14 @@ interface TaskFormState {
   /** Saves, then runs `followUp`, and closes the editor unless that resolves to false. */
   saveTask: (followUp?: (task: Task) => Promise<boolean>) => void;
   saveAsNewTask: () => void;
+  /** Saves a stored step's state at once, without the form's other changes. */
+  toggleStep: (index: number) => void;
   closeEditor: () => void;
+}
+
+export function hasUnsavedChanges(initial: EditorValues, values: EditorValues): boolean {
+  const changes = getTaskChanges(toFormValues(initial), toFormValues(values));
+  return !isEmpty(changes) || values.isLinked !== initial.isLinked;
 }
 
 export function useTaskForm({ taskId, initialValues }: TaskFormOptions): TaskFormState {
@@ -37,6 +45,7 @@ export function useTaskForm({ taskId, initialValues }: TaskFormOptions): TaskFor
   const { tasks, systemReminders } = useServices();
   const { showToast } = useToast();
   const { runAction } = useExclusiveAction();
+  const runConcurrentAction = useAction();
   // Fixed for the form's lifetime, so that saving twice cannot create two tasks.
   const [newTaskId] = useState(createId);
   const [failure, setFailure] = useState<TaskFormState['failure']>(null);
@@ -73,6 +82,8 @@ export function useTaskForm({ taskId, initialValues }: TaskFormOptions): TaskFor
         } catch (error) {
           if (error instanceof PastReminderError) {
             form.setError('remindAt', { type: 'past' });
+            // The field cannot take focus, so its message may be outside the viewport.
+            showToast({ message: t('editor.reminderNotSaved'), tone: 'danger' });
           } else {
             setFailure(error instanceof TaskNotFoundError ? 'deleted' : 'storage');
           }
@@ -81,12 +92,34 @@ export function useTaskForm({ taskId, initialValues }: TaskFormOptions): TaskFor
     );
   }
 
+  /** By id, because the user can insert and remove steps while a write is in progress. */
+  function showStepState(id: string, { isDone }: { isDone: boolean }): void {
+    const index = form.getValues('checklist').findIndex((item) => item.id === id);
+    if (index >= 0) {
+      form.setValue(`checklist.${index}.isDone`, isDone);
+    }
+  }
+
+  async function toggleStep(index: number): Promise<void> {
+    const { id, isDone: wasDone } = form.getValues(`checklist.${index}`);
+    showStepState(id, { isDone: !wasDone });
+    try {
+      if (taskId !== undefined) {
+        await tasks.setStepDone(taskId, { id, isDone: !wasDone });
+      }
+    } catch (error) {
+      showStepState(id, { isDone: wasDone });
+      throw error;
+    }
+  }
+
   return {
     form,
     failure,
     isFinished,
     saveTask: (followUp) => submitForm(taskId, followUp),
     saveAsNewTask: () => submitForm(undefined),
+    toggleStep: (index) => runConcurrentAction(() => toggleStep(index)),
     closeEditor: () => setIsFinished(true),
   };
 }
