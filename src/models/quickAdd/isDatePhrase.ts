@@ -27,6 +27,8 @@ const NON_DATE_NUMBER_PATTERNS = [
   // A chapter and a verse: after a name, with an unrounded minute or in a task that is about reading.
   /(\S\s+[A-Z][a-z]+\s+)([1-9]\d?:\d[1-46-9])(?!\d|\s?[AaPp][Mm]\b)/g,
   /(^(?:[Rr]ead|[Ss]tudy|[Mm]emori[sz]e)\s+(?:\d\s+)?[A-Z][a-z]+\s+)([1-9]\d?:\d\d)(?!\d|\s?[AaPp][Mm]\b)/g,
+  // A number before a day, as in "chapter 10 today", unless it follows "at" or a month.
+  /((?:^|\s)(?!(?:at|by|from|@|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\s)\S+\s+)(\d\d?)(?=,?\s+(?:on\s+)?(?:today|tonight|tomorrow|tmr|this\s|next\s|sun|mon(?!th)|tue|wed|thu|fri|sat))/gi,
   // A duration, as in "5k in 22:30".
   /(\b(?:in|under)\s+)(\d\d?:\d\d)/gi,
   /(\s)([\d.]+(?=\s?[%°])|24\/7(?![\d/]))/g,
