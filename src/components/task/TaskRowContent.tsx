@@ -5,6 +5,7 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useRepeatFormatter } from '../../hooks/useRepeatFormatter';
 import { createStyles } from '../../theme/createStyles';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { EffortBars } from '../artwork/EffortBars';
@@ -25,6 +26,21 @@ export function TaskRowContent({ summary }: { summary: TaskSummary }): ReactNode
   const { fontScale } = useWindowDimensions();
   const iconSize = DETAIL_ICON_SIZE * Math.min(fontScale, COMPACT_FONT_SCALE);
   const isDone = task.status === 'done';
+  const formatRepeat = useRepeatFormatter();
+  // An icon alone would leave its line looking empty.
+  const hasDetailText = category !== undefined || dateLabel !== null || task.checklist.length > 0;
+  const hasReminder = task.remindAt !== null && !isDone;
+
+  function getIconCaption(): string | null {
+    if (task.recurrence !== null) {
+      return formatRepeat(task.recurrence);
+    }
+    if (hasReminder) {
+      return t('editor.reminder');
+    }
+    return task.notes === '' ? null : t('editor.notesLabel');
+  }
+  const iconCaption = hasDetailText ? null : getIconCaption();
 
   return (
     <>
@@ -61,8 +77,13 @@ export function TaskRowContent({ summary }: { summary: TaskSummary }): ReactNode
             </Text>
           )}
           {task.recurrence !== null && <Icon icon={Repeat} size={iconSize} tone="muted" />}
-          {task.remindAt !== null && !isDone && <Icon icon={Bell} size={iconSize} tone="muted" />}
+          {hasReminder && <Icon icon={Bell} size={iconSize} tone="muted" />}
           {task.notes !== '' && <Icon icon={TextAlignStart} size={iconSize} tone="muted" />}
+          {iconCaption !== null && (
+            <Text variant="secondary" tone="muted" style={styles.detailText}>
+              {iconCaption}
+            </Text>
+          )}
           {task.checklist.length > 0 && (
             <View style={styles.detail}>
               <Icon icon={ListChecks} size={iconSize} tone="muted" />

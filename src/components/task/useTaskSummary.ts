@@ -15,7 +15,7 @@ import {
 export interface TaskSummaryOptions {
   task: Task;
   category?: Pick<CategoryGroup, 'name' | 'color'>;
-  /** A line below the details that says why the task is in a plan. */
+  /** A line below the details that says why an open task is in a plan. */
   reason?: string | null;
   /** `sectioned` leaves out "Overdue" and "Today", which the section's heading says. */
   dueStyle?: 'standalone' | 'sectioned';
@@ -29,7 +29,8 @@ export interface TaskSummary extends TaskSummaryOptions {
 }
 
 export function useTaskSummary(options: TaskSummaryOptions): TaskSummary {
-  const { task, category, reason, dueStyle = 'standalone' } = options;
+  const { task, category, dueStyle = 'standalone' } = options;
+  const reason = task.status === 'open' ? options.reason : null;
   const { t } = useTranslation(['tasks', 'common']);
   const { clock } = useDevice();
   const formatter = useFormatter();
@@ -87,6 +88,7 @@ export function useTaskSummary(options: TaskSummaryOptions): TaskSummary {
 
   return {
     ...options,
+    reason,
     dateLabel: formatDate(dueStyle),
     isOverdue: isTaskOverdue,
     doneStepCount,

@@ -17,7 +17,7 @@ import {
   type RecurrencePattern,
 } from '../../../models/recurrence';
 import { getWeekday, type CalendarDate } from '../../../models/time';
-import { useRepeatFormatter } from '../useRepeatFormatter';
+import { useRepeatFormatter } from '../../../hooks/useRepeatFormatter';
 import { IntervalStepper } from './IntervalStepper';
 import { WeekdayPicker } from './WeekdayPicker';
 

@@ -9,7 +9,7 @@ import { Sheet, SheetBody } from '../../../components/Sheet';
 import { WORKDAYS, type Recurrence, type RecurrencePattern } from '../../../models/recurrence';
 import { getPattern } from '../../../models/taskForm';
 import { getWeekday, type CalendarDate } from '../../../models/time';
-import { useRepeatFormatter } from '../useRepeatFormatter';
+import { useRepeatFormatter } from '../../../hooks/useRepeatFormatter';
 import { CustomRepeatForm } from './CustomRepeatForm';
 
 interface RepeatSheetProps {

@@ -19,7 +19,7 @@ import { NotificationsOffMessage } from '../../reminders/NotificationsOffMessage
 import { SystemReminderSwitch } from '../../reminders/SystemReminderSwitch';
 import { useDateShortcuts } from '../useDateShortcuts';
 import { useDueFormatter } from '../useDueFormatter';
-import { useRepeatFormatter } from '../useRepeatFormatter';
+import { useRepeatFormatter } from '../../../hooks/useRepeatFormatter';
 import { ReminderSheet } from './ReminderSheet';
 import { RepeatSheet } from './RepeatSheet';
 import type { EditorForm } from './useTaskForm';

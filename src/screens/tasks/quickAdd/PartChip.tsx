@@ -11,7 +11,7 @@ import { findCategoryByName } from '../../../models/category';
 import type { QuickAddPartKind, QuickAddResult } from '../../../models/quickAdd/parseQuickAdd';
 import { CategoryChipDot } from '../CategoryChipDot';
 import { useDueFormatter } from '../useDueFormatter';
-import { useRepeatFormatter } from '../useRepeatFormatter';
+import { useRepeatFormatter } from '../../../hooks/useRepeatFormatter';
 
 interface PartChipProps {
   kind: QuickAddPartKind;

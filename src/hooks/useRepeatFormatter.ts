@@ -1,8 +1,8 @@
 import { isEqual, sortBy } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../hooks/useDevice';
-import { useFormatter } from '../../hooks/useFormatter';
-import { getRuleWeekdays, WORKDAYS, type Recurrence } from '../../models/recurrence';
+import { useDevice } from './useDevice';
+import { useFormatter } from './useFormatter';
+import { getRuleWeekdays, WORKDAYS, type Recurrence } from '../models/recurrence';
 
 /** Returns a function that describes a rule, such as "Every 2 weeks on Mon, Thu". */
 export function useRepeatFormatter(): (rule: Recurrence) => string {
