@@ -22,8 +22,8 @@ function buildReason(task: PromptTask, input: PromptInput): string {
   const dueDate = task.due?.slice(0, 10);
   const today = input.today.slice(0, 10);
   const hasLowMood = input.moods.some((mood) => mood.score <= 2);
-  if (dueDate && dueDate < today) return 'Overdue, so it is worth clearing early.';
-  if (dueDate === today) return task.effort === 'small' ? 'Due today, and quick.' : 'Due today.';
+  if (dueDate && dueDate < today) return 'Clearing it early frees up your day.';
+  if (dueDate === today) return task.effort === 'small' ? 'Quick to finish in time.' : 'Start while there is time.';
   if (task.priority === 'high') return 'High priority, best done while you are fresh.';
   if (task.effort === 'small') {
     return hasLowMood ? 'An easy win after a harder day.' : 'A quick win between bigger tasks.';

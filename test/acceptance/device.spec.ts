@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
+import { openTab } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import type { RunningApp } from '../e2e/support/launchApp';
 import { leaveApp, setAuthenticatorMode, turnLocksOn } from '../e2e/support/lockActions';
 
 async function openNewTask(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await openTab(page, 'Tasks');
   await page.getByRole('button', { name: 'New task' }).first().click();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
 }
@@ -72,7 +73,7 @@ test('acceptance 5: the journal asks to unlock after two minutes, and stays hidd
   await setAuthenticatorMode(app, 'hold');
   await leaveApp(app);
 
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await openTab(page, 'Journal');
   await expect
     .poll(() => app.evaluate(({ device }) => device.authenticator.getOpenPromptReason()))
     .toBe('Unlock your journal');

@@ -1,5 +1,6 @@
+import { getButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, openTimeline } from '../e2e/support/moodScreens';
+import { openTimeline } from '../e2e/support/moodScreens';
 
 test('acceptance 11: the health card shows the reading, or says that there is none', async ({
   openApp,

@@ -1,8 +1,6 @@
+import { getButton, openTab } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/moodScreens';
 import { signIn } from '../e2e/support/signIn';
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('acceptance 6: with journal sync off, only the check-in reaches a second device', async ({
   openApp,

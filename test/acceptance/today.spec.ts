@@ -1,5 +1,6 @@
+import { openTab, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { addToPlan, createTasks, expectPlanTitles, pressButton } from '../e2e/support/plan';
+import { addToPlan, createTasks, expectPlanTitles } from '../e2e/support/plan';
 
 test('acceptance 1: a fresh install shows the empty plan and no tasks', async ({
   openApp,
@@ -9,7 +10,7 @@ test('acceptance 1: a fresh install shows the empty plan and no tasks', async ({
   await pressButton(page, 'Skip');
 
   await expect(page.getByText('No plan yet — add tasks or build one.')).toBeVisible();
-  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await openTab(page, 'Tasks');
   await expect(page.getByText('No tasks yet')).toBeVisible();
 });
 
@@ -18,7 +19,7 @@ test('acceptance 2: a large task appears in Tasks, and gives the plan an effort 
   page,
 }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await openTab(page, 'Tasks');
   await pressButton(page, 'New task');
   await page.getByRole('textbox', { name: 'Title' }).fill('Call bank');
   await page.getByRole('radio', { name: 'High' }).click();
@@ -28,7 +29,7 @@ test('acceptance 2: a large task appears in Tasks, and gives the plan an effort 
     page.getByRole('button', { name: 'Call bank, High priority, Large effort' }),
   ).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await addToPlan(page, 'Call bank');
 
   await expect(page.getByText('Effort 3 of 10')).toBeVisible();

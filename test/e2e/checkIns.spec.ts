@@ -1,6 +1,7 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { RunningApp } from './support/launchApp';
-import { getButton, openNewCheckIn, openTimeline } from './support/moodScreens';
+import { openNewCheckIn, openTimeline } from './support/moodScreens';
 
 function listCheckIns(app: RunningApp) {
   return app.evaluate(async ({ services }) => (await services.checkIns.listCheckIns(null)).items);

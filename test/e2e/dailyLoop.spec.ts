@@ -1,12 +1,9 @@
 import { DAY_MS } from '../../src/models/time';
+import { openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openNewEntry } from './support/journal';
-import { addToPlan, expectPlanTitles, pressButton } from './support/plan';
+import { addToPlan, expectPlanTitles } from './support/plan';
 import { signIn } from './support/signIn';
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
 
 async function addTasks(page, titles) {
   await pressButton(page, 'Quick add');

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { buildDaylioCsv, generateDaylioCsv } from '../transfer/sourceFiles';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/moodScreens';
 import { chooseFile, openTransferScreen } from './support/transferScreens';
 
 const MOODS_FILE = buildDaylioCsv(

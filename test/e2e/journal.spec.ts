@@ -1,11 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  getBodyInput,
-  getButton,
-  openJournal,
-  openNewEntry,
-  openRecentlyDeleted,
-} from './support/journal';
+import { getBodyInput, openJournal, openNewEntry, openRecentlyDeleted } from './support/journal';
 
 function listEntries(app) {
   return app.evaluate(async ({ services: { journal } }) => {

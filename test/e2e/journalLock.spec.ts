@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getSampleId } from '../../dev/sampleData/sampleBuilders';
+import { openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { RunningApp } from './support/launchApp';
 import { expectNoTrace, leaveApp, setAuthenticatorMode, turnLocksOn } from './support/lockActions';
@@ -80,7 +81,7 @@ test('the lock removes an entry from the search results', async ({ page }) => {
 });
 
 test('the lock removes an entry’s text from the Timeline', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await openTab(page, 'Timeline');
 
   await expectLockToRemoveEntryText(page);
 });

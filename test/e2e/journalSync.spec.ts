@@ -1,5 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getBodyInput, getButton, openJournal, openNewEntry } from './support/journal';
+import { getBodyInput, openJournal, openNewEntry } from './support/journal';
 import { signIn } from './support/signIn';
 
 async function appendOffline(app, text) {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../src/models/time';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createTasks, expectPlanTitles, pressButton, TODAY } from './support/plan';
+import { createTasks, expectPlanTitles, TODAY } from './support/plan';
 
 test('builds a plan for a low mood, which the user edits and accepts', async ({
   openApp,

@@ -1,3 +1,4 @@
+import { openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { EMAIL, signIn } from './support/signIn';
 
@@ -49,7 +50,7 @@ test('a new phone gets its tasks from onboarding', async ({ openApp, page, syncS
   await expect(page.getByRole('switch', { name: /^Journal/ })).not.toBeChecked();
   await press(page, 'Start syncing');
 
-  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await openTab(page, 'Tasks');
   await expect(page.getByRole('button', { name: /^Call bank/ })).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createTasks, expectPlanTitles, pressButton } from './support/plan';
+import { createTasks, expectPlanTitles } from './support/plan';
 
 async function openPicker(page: Page): Promise<Locator> {
   await pressButton(page, 'Add to plan');

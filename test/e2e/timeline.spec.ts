@@ -1,5 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, openInsights, openTimeline } from './support/moodScreens';
+import { openInsights, openTimeline } from './support/moodScreens';
 
 test('keeps a check-in under its own day and time after travel', async ({ openApp, page }) => {
   const app = await openApp({ startTime: '2027-03-04T04:30:00Z', timeZone: 'America/New_York' });

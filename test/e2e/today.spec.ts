@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '../../src/models/time';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { RunningApp } from './support/launchApp';
-import { addToPlan, createTasks, expectPlanTitles, pressButton, TODAY } from './support/plan';
+import { addToPlan, createTasks, expectPlanTitles, TODAY } from './support/plan';
 
 const THREE_TASKS = [{ title: 'First' }, { title: 'Second' }, { title: 'Third' }];
 

@@ -1,5 +1,5 @@
+import { getButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/moodScreens';
 import { chooseFile, openTransferScreen } from '../e2e/support/transferScreens';
 import { buildDaylioCsv, buildDayOneJson, generateDaylioCsv } from '../transfer/sourceFiles';
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { openTab } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import { leaveApp, setAuthenticatorMode, turnLocksOn } from '../e2e/support/lockActions';
 
@@ -30,7 +31,7 @@ test('lock screens', async ({ openApp, page, capture }) => {
     device.authenticator.resolvePrompt('success');
     device.authenticator.setMode('cancelled');
   });
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await openTab(page, 'Journal');
   await expect(page.getByText('Your journal is locked')).toBeVisible();
   await capture('lock-journal');
 
@@ -135,7 +136,7 @@ test('locks with large text', async ({ openApp, page, capture }) => {
   await setAuthenticatorMode(app, 'success');
   await page.getByRole('button', { name: 'Retry' }).click();
   await setAuthenticatorMode(app, 'cancelled');
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await openTab(page, 'Journal');
   await expect(page.getByText('Your journal is locked')).toBeVisible();
   await capture('lock-journal-large-text');
 });

@@ -1,8 +1,8 @@
 import { getSampleId } from '../../dev/sampleData/sampleBuilders';
+import { getButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import {
   getBodyInput,
-  getButton,
   openJournal,
   openLink,
   openNewEntry,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, openInsights, openNewCheckIn, openTimeline } from '../e2e/support/moodScreens';
+import { openInsights, openNewCheckIn, openTimeline } from '../e2e/support/moodScreens';
 
 const START_TIME = '2027-01-11T10:00:00Z';
 

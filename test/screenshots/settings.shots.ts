@@ -1,5 +1,5 @@
+import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import { pressButton } from '../e2e/support/plan';
 
 for (const [name, fontScale] of Object.entries({ settings: 1, 'settings-large-text': 2 })) {
   test(name, async ({ openApp, page, capture }) => {

@@ -1,5 +1,6 @@
+import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { createTasks, pressButton, TODAY } from '../e2e/support/plan';
+import { createTasks, TODAY } from '../e2e/support/plan';
 import { DAY_MS } from '../../src/models/time';
 
 const SAMPLE_DAY = { sampleData: 'month', startTime: '2027-01-11T10:00:00Z' } as const;

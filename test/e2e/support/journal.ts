@@ -1,9 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton, openTab } from './controls';
 import type { RunningApp } from './launchApp';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getBodyInput(page: Page): Locator {
   return page.locator('[contenteditable=true]').last();
@@ -14,7 +11,7 @@ export async function openLink(app: RunningApp, path: string): Promise<void> {
 }
 
 export async function openJournal(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await openTab(page, 'Journal');
 }
 
 export async function openNewEntry(page: Page): Promise<void> {
@@ -24,7 +21,7 @@ export async function openNewEntry(page: Page): Promise<void> {
 }
 
 export async function openRecentlyDeleted(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await getButton(page, 'Settings').click();
   await getButton(page, /^Recently deleted/).click();
 }

@@ -1,12 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { getButton, openTab } from './controls';
 import type { RunningApp } from './launchApp';
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function openTimeline(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await openTab(page, 'Timeline');
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
 }
 

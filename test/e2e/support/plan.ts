@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import type { NewTask } from '../../../src/services/tasks/taskWrites';
+import { pressButton } from './controls';
 import type { RunningApp } from './launchApp';
 
 /** The date of the fixtures' default start time. */
 export const TODAY = '2027-03-10';
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Creates the tasks and, with `planDate`, adds them to that plan. Returns their ids. */
 export function createTasks(

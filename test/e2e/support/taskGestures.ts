@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { openTab } from './controls';
 
 const LONG_PRESS_MS = 700;
 const SWIPE_DISTANCE = 130;
@@ -8,7 +9,7 @@ export function getTaskRow(page: Page, title: string): Locator {
 }
 
 export async function openTasksTab(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await openTab(page, 'Tasks');
 }
 
 export async function openTaskMenu(page: Page, title: string): Promise<void> {

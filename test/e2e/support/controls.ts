@@ -1,0 +1,13 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).click();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
