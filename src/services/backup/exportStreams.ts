@@ -1,4 +1,4 @@
-import { chunk, keyBy, pick } from 'lodash-es';
+import { chunk, keyBy } from 'lodash-es';
 import type { Reader } from '../../db/createDatabase';
 import { listCategories } from '../../db/repositories/categoryRepository';
 import { findRecords } from '../../db/repositories/recordRepository';
@@ -44,6 +44,11 @@ async function* readPages<Name extends CollectionName>(
   }
 }
 
+/** Avoids lodash's `pick`, which parses each field as a path and doubles the time of an export. */
+function formatRecord(record: Record<string, unknown>, fields: string[]): string {
+  return JSON.stringify(Object.fromEntries(fields.map((field) => [field, record[field]])));
+}
+
 /** Writes one record a line, which is the layout that `createBackupLineParser` reads. */
 export async function* streamBackup({ database, device }: ServiceContext): ExportStream {
   yield formatBackupStart(device.clock.getTime());
@@ -54,7 +59,7 @@ export async function* streamBackup({ database, device }: ServiceContext): Expor
     let separator = '\n';
     yield `${index === 0 ? '' : ','}\n${formatCollectionStart(name)}`;
     for await (const records of readPages(database, name)) {
-      const lines = records.map((record) => JSON.stringify(pick(record, fields)));
+      const lines = records.map((record) => formatRecord(record, fields));
       yield separator + lines.join(',\n');
       separator = ',\n';
     }
