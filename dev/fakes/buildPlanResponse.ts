@@ -23,7 +23,8 @@ function buildReason(task: PromptTask, input: PromptInput): string {
   const today = input.today.slice(0, 10);
   const hasLowMood = input.moods.some((mood) => mood.score <= 2);
   if (dueDate && dueDate < today) return 'Clearing it early frees up your day.';
-  if (dueDate === today) return task.effort === 'small' ? 'Quick to finish in time.' : 'Start while there is time.';
+  if (dueDate === today)
+    return task.effort === 'small' ? 'Quick to finish in time.' : 'Start while there is time.';
   if (task.priority === 'high') return 'High priority, best done while you are fresh.';
   if (task.effort === 'small') {
     return hasLowMood ? 'An easy win after a harder day.' : 'A quick win between bigger tasks.';
