@@ -91,6 +91,7 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   pill: {
     flexDirection: 'row',

@@ -15,7 +15,7 @@ async function openTasksTab(titles: string[]) {
     app.device.clock.advance(1);
   }
   const profile = await renderProfiledApp(app);
-  fireEvent.press(screen.getByRole('tab', { name: 'Tasks' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Tasks' }));
   await screen.findByText(`No date · ${titles.length}`);
   return profile;
 }

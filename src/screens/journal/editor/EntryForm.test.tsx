@@ -4,7 +4,7 @@ import { renderProfiledApp } from '../../../../test/renderProfiledApp';
 
 async function openNewEntry() {
   const profile = await renderProfiledApp(await createTestApp());
-  fireEvent.press(screen.getByRole('tab', { name: 'Journal' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Journal' }));
   await screen.findByText('No entries yet');
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'New entry' })));
   return profile;
