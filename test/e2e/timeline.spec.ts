@@ -105,6 +105,7 @@ test('describes the charts in text, and opens a day from the year calendar', asy
     .getByRole('radio', { name: / 17 February/ })
     .click();
 
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByRole('heading', { name: / 17 February/ })).toBeInViewport();
   await expect(page.getByRole('radio', { name: / 17 February/ })).toBeChecked();
 });
