@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -20,6 +21,10 @@ import (
 )
 
 const socketPingInterval = 30 * time.Second
+
+// The live heap is only a few MiB, so at Go's default of 100 nearly every full
+// batch would trigger a garbage collection.
+const defaultGCPercent = 600
 
 func main() {
 	var logLevel slog.LevelVar
@@ -36,6 +41,9 @@ func runServer(logger *slog.Logger, logLevel *slog.LevelVar) error {
 		return fmt.Errorf("invalid settings: %w", err)
 	}
 	logLevel.Set(settings.LogLevel)
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	gin.SetMode(gin.ReleaseMode)
 	redis.SetLogger(redisLogger{logger: logger})
 

@@ -16,6 +16,8 @@ import (
 const (
 	outboxCapacity = 4096
 	publishTimeout = 2 * time.Second
+	// Under load, the events of this interval share one Redis round trip.
+	minPublishInterval = 10 * time.Millisecond
 )
 
 // envelope is one Redis pub/sub message.
@@ -80,6 +82,7 @@ func (b *Broker) sendEvents(ctx context.Context) {
 		select {
 		case first := <-b.outbox:
 			b.sendBatch(ctx, b.drainOutbox([]event{first}))
+			time.Sleep(minPublishInterval)
 		case <-ctx.Done():
 			b.sendBatch(ctx, b.drainOutbox(nil))
 			return

@@ -1,8 +1,8 @@
 package httpapi
 
 import (
+	"bytes"
 	"errors"
-	"io"
 	"net/http"
 	"reflect"
 	"regexp"
@@ -20,20 +20,28 @@ const BodyField = "body"
 
 const maxSmallBodyBytes = 4 << 10
 
+// A client can declare a Content-Length that it never sends.
+const maxPreallocatedBytes = 512 << 10
+
 var arrayIndexPattern = regexp.MustCompile(`/(\d+)`)
 
-// LimitBody returns the request body, capped at maxBytes. A larger declared
-// Content-Length is rejected without reading.
-func LimitBody(c *gin.Context, maxBytes int64) (io.Reader, error) {
+// ReadBody returns a request body of at most maxBytes. A larger declared
+// Content-Length is rejected without reading. The JSON decoder parses a
+// bytes.Buffer in place, which is faster than a stream.
+func ReadBody(c *gin.Context, maxBytes int64) (*bytes.Buffer, error) {
 	if c.Request.ContentLength > maxBytes {
 		return nil, NewTooLargeError(BodyField, maxBytes)
 	}
-	return http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes), nil
+	body := bytes.NewBuffer(make([]byte, 0, min(c.Request.ContentLength, maxPreallocatedBytes)+bytes.MinRead))
+	if _, err := body.ReadFrom(http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)); err != nil {
+		return nil, ConvertDecodeError(err)
+	}
+	return body, nil
 }
 
 // DecodeBody reads a request body of at most 4 KiB into target.
 func DecodeBody(c *gin.Context, target any) error {
-	body, err := LimitBody(c, maxSmallBodyBytes)
+	body, err := ReadBody(c, maxSmallBodyBytes)
 	if err != nil {
 		return err
 	}

@@ -76,7 +76,7 @@ func parsePushRequest(c *gin.Context, recordType api.RecordType) ([]Record, erro
 	if !recordType.Valid() {
 		return nil, errUnknownType
 	}
-	body, err := httpapi.LimitBody(c, maxPushBodyBytes)
+	body, err := httpapi.ReadBody(c, maxPushBodyBytes)
 	if err != nil {
 		return nil, err
 	}
