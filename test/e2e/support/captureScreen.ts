@@ -28,8 +28,33 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
+const MIN_TARGET_SIZE = 44;
+/** Seven days share one row, which leaves each less than 44 pt on the narrowest phones. */
+const MIN_DAY_WIDTH = 36;
+
+async function listSmallTargets(page: Page): Promise<string[]> {
+  const targets = await page
+    .locator('[role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]')
+    .filter({ visible: true })
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements.map((element) => ({
+        name: element.ariaLabel ?? element.innerText,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+        isDay: element.parentElement?.childElementCount === 7,
+      })),
+    );
+  return targets
+    .filter(
+      ({ width, height, isDay }) =>
+        height < MIN_TARGET_SIZE || width < (isDay ? MIN_DAY_WIDTH : MIN_TARGET_SIZE),
+    )
+    .map(({ name, width, height }) => `${name}: ${width}x${height}`);
+}
+
 /** A violation fails the test at its end, so that its remaining screenshots are still written. */
 export async function captureScreen(page: Page, path: string): Promise<void> {
   await saveStableScreenshot(page, path);
   expect.soft(await listSeriousViolations(page), `axe violations in ${path}`).toEqual([]);
+  expect.soft(await listSmallTargets(page), `small touch targets in ${path}`).toEqual([]);
 }

@@ -16,7 +16,7 @@ interface Fixtures {
   openApp: (options?: AppOptions) => Promise<RunningApp>;
   /** The real server, on a database of its own. Pass it to `openApp`. */
   syncServer: ProxiedSyncServer;
-  /** Writes `page` to screenshots/<project>/<name>.png, and checks it with axe. */
+  /** Writes `page` to screenshots/<project>/<name>.png, and checks its accessibility. */
   capture: (name: string) => Promise<void>;
 }
 
